@@ -1,0 +1,5 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const challengeDays = sqliteTable('challenge_days', {
+  id: text('id').primaryKey(),
+});

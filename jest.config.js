@@ -1,0 +1,26 @@
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const testPathIgnorePatterns = ['/node_modules/', '<rootDir>/test/e2e/'];
+
+/** `*.test.ts` files run in plain Node. */
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: '<rootDir>/test/support/time-zone-environment.js',
+  setupFiles: ['<rootDir>/test/support/seed-property-tests.ts'],
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns,
+  transform,
+};
+
+/** `*.test.tsx` files run under React Native's preset for each phone platform. */
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/support/mock-native-modules.ts'],
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  testPathIgnorePatterns,
+  transformIgnorePatterns,
+}));
+
+module.exports = { testTimeout: 120_000, projects: [nodeProject, ...platformProjects] };
