@@ -58,7 +58,47 @@ CREATE TABLE `saved_meals` (
 );
 --> statement-breakpoint
 CREATE TABLE `challenge_days` (
-	`id` text PRIMARY KEY NOT NULL
+	`id` text PRIMARY KEY NOT NULL,
+	`challenge_id` text NOT NULL,
+	`day_number` integer NOT NULL,
+	`planned_dose_g` real NOT NULL,
+	FOREIGN KEY (`challenge_id`) REFERENCES `challenges`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "challenge_days_number" CHECK("challenge_days"."day_number" between 1 and 3),
+	CONSTRAINT "challenge_days_dose" CHECK("challenge_days"."planned_dose_g" between 1 and 2000)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `challenge_days_order` ON `challenge_days` (`challenge_id`,`day_number`);--> statement-breakpoint
+CREATE TABLE `challenges` (
+	`id` text PRIMARY KEY NOT NULL,
+	`subgroup` text NOT NULL,
+	`fructan_source` text,
+	`test_food` text NOT NULL,
+	`food` text,
+	`status` text NOT NULL,
+	`started_at` text,
+	`outcome` text,
+	`notes` text NOT NULL,
+	`created_at` integer NOT NULL,
+	CONSTRAINT "challenges_source" CHECK(("challenges"."subgroup" = 'fructan') = ("challenges"."fructan_source" is not null))
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `challenges_one_active` ON `challenges` (`status`) WHERE "challenges"."status" = 'active';--> statement-breakpoint
+CREATE TABLE `phases` (
+	`id` text PRIMARY KEY NOT NULL,
+	`position` integer NOT NULL,
+	`kind` text NOT NULL,
+	`started_at` text NOT NULL,
+	`ended_at` text,
+	CONSTRAINT "phases_dates" CHECK("phases"."ended_at" >= "phases"."started_at")
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `phases_position_unique` ON `phases` (`position`);--> statement-breakpoint
+CREATE UNIQUE INDEX `phases_one_open` ON `phases` ((ended_at is null)) WHERE "phases"."ended_at" is null;--> statement-breakpoint
+CREATE TABLE `tolerance_notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`subgroup` text,
+	`text` text NOT NULL,
+	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `budgets` (
