@@ -1,0 +1,7 @@
+import type { HealthCache } from './health-cache';
+import type { HealthSource } from './health-source';
+
+export interface HealthServices {
+  healthSource: HealthSource;
+  healthCache: HealthCache;
+}
