@@ -1,4 +1,4 @@
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { systemClock } from '../clock';
 import { openExpoConnection } from '../sqlite/expo-connection';
 import { createDeviceHealthSource } from './device-health-source';
@@ -9,7 +9,7 @@ export function createDeviceHealthServices(): HealthServices {
   const healthSource = createDeviceHealthSource();
   // Neither platform backs up the cache directory.
   const healthCache = createHealthCache(healthSource, systemClock, () =>
-    openExpoConnection('health.db', Paths.cache.uri),
+    openExpoConnection('health.db', new Directory(Paths.cache, 'SQLite').uri),
   );
   return { healthSource, healthCache };
 }
