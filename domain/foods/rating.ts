@@ -18,6 +18,9 @@ const CUTOFFS_G = {
 /** No boundary between moderate and high is published. Twice the cut-off is this app's convention. */
 export const HIGH_CUTOFF_MULTIPLE = 2;
 
+/** Less than this per 100 g is 0.0 at the precision of most tables, and does not count as a second FODMAP. */
+const TRACE_G_PER_100_G = 0.05;
+
 export interface PortionRating {
   rating: FoodRating;
   /** The subgroups at or above their cut-off, largest multiple first. Empty unless moderate or high. */
@@ -39,13 +42,19 @@ interface CutoffShare {
   multiple: number;
 }
 
-function listCutoffShares({ amountsG, cutoffGroup }: FoodComposition): CutoffShare[] {
+function isFructoseOnlyFodmap({ amountsG, refServingG }: FoodComposition): boolean {
+  const traceG = (TRACE_G_PER_100_G * refServingG) / 100;
+  return SUBGROUPS.every((subgroup) => subgroup === 'fructose' || (amountsG[subgroup] ?? Infinity) < traceG);
+}
+
+function listCutoffShares(food: FoodComposition): CutoffShare[] {
+  const { amountsG, cutoffGroup } = food;
   const fructanG = amountsG.fructan ?? 0;
   const gosG = amountsG.gos ?? 0;
-  const isFructoseOnlyFodmap =
-    cutoffGroup === 'freshProduce' &&
-    SUBGROUPS.every((subgroup) => subgroup === 'fructose' || amountsG[subgroup] === 0);
-  const fructoseCutoffG = isFructoseOnlyFodmap ? CUTOFFS_G.fructoseAsOnlyFodmap : CUTOFFS_G.fructose;
+  const fructoseCutoffG =
+    cutoffGroup === 'freshProduce' && isFructoseOnlyFodmap(food)
+      ? CUTOFFS_G.fructoseAsOnlyFodmap
+      : CUTOFFS_G.fructose;
   const oligosaccharideCutoffG =
     cutoffGroup === 'staple' ? CUTOFFS_G.stapleOligosaccharides : CUTOFFS_G.oligosaccharides;
 
