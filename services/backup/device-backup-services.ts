@@ -6,7 +6,7 @@ import { PHOTO_DIRECTORY } from '../photos/photo-store';
 import type { BackupServices } from './backup-services';
 import { deviceFilePicker } from './device-file-picker';
 
-/** expo-sqlite's default directory, inside the document directory. */
+/** Holds the diary in the document directory, and the Health cache in the cache directory. */
 const DATABASE_DIRECTORY = 'SQLite';
 
 async function excludeDiaryFromCloudBackup(): Promise<void> {
@@ -20,7 +20,14 @@ async function excludeDiaryFromCloudBackup(): Promise<void> {
 
 async function deleteTemporaryFiles(): Promise<void> {
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-  for (const entry of Paths.cache.list()) entry.delete();
+  // The Health cache is an open database, which is erased through its connection.
+  for (const entry of Paths.cache.list().filter(({ name }) => name !== DATABASE_DIRECTORY)) {
+    try {
+      entry.delete();
+    } catch {
+      // The system keeps protected entries of its own here, which must not block the deletion of the rest.
+    }
+  }
   await privateStorageModule?.clearTemporaryDirectory();
 }
 
