@@ -1,0 +1,62 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import type { Food } from './food';
+import { getTerm, splitTerms, splitWords } from './terms';
+
+/** A food's name or one of its aliases. */
+export interface IndexedName {
+  entry: IndexedFood;
+  isAlias: boolean;
+  words: string[];
+  terms: string[];
+  /** The number of terms before the first comma or bracket: 1 for "Milk, whole". */
+  mainTermCount: number;
+}
+
+export interface IndexedFood {
+  food: Food;
+  /** The terms of the name and of every alias. */
+  terms: Set<string>;
+}
+
+export interface FoodIndex {
+  /** The names that contain each term or word. */
+  namesByWord: SearchableMap<IndexedName[]>;
+  /** The names by their terms joined without spaces, so that "corn starch" equals "cornstarch". */
+  namesByKey: Map<string, IndexedName[]>;
+  /** The terms that end the main part of a name, such as "milk" and "chocolate". */
+  headTerms: Set<string>;
+}
+
+export function countMainTerms(label: string): number {
+  return splitTerms(label.split(/[,(]/, 1)[0] ?? '').length;
+}
+
+function appendName(names: IndexedName[] | undefined, name: IndexedName): IndexedName[] {
+  if (!names) return [name];
+  names.push(name);
+  return names;
+}
+
+export function createFoodIndex(foods: readonly Food[]): FoodIndex {
+  const namesByWord = new Map<string, IndexedName[]>();
+  const namesByKey = new Map<string, IndexedName[]>();
+  const headTerms = new Set<string>();
+
+  for (const food of foods) {
+    const entry: IndexedFood = { food, terms: new Set() };
+    [food.name, ...food.aliases].forEach((text, position) => {
+      const words = splitWords(text);
+      const terms = words.map(getTerm);
+      const mainTermCount = /[,(]/.test(text) ? countMainTerms(text) : terms.length;
+      const name: IndexedName = { entry, isAlias: position > 0, words, terms, mainTermCount };
+      const key = terms.join('');
+      namesByKey.set(key, appendName(namesByKey.get(key), name));
+      for (const word of new Set([...words, ...terms])) {
+        namesByWord.set(word, appendName(namesByWord.get(word), name));
+      }
+      for (const term of terms) entry.terms.add(term);
+      headTerms.add(terms[mainTermCount - 1] ?? '');
+    });
+  }
+  return { namesByWord: SearchableMap.from(namesByWord), namesByKey, headTerms };
+}

@@ -1,0 +1,75 @@
+import { clampPortion, MAX_PORTION_G } from '../foods/portion';
+import { matchFood, type FoodIndex } from '../foods/search';
+import { createFoodPortion, type DraftItemInput } from '../meals/draft';
+import { parseIngredientLine, type IngredientLine } from '../parsing/ingredient-line';
+import { matchIngredient } from './ingredient-match';
+import { weighIngredient } from './ingredient-weight';
+
+export interface RecipePortion {
+  ingredients: readonly string[];
+  /** The number of servings that the recipe makes. */
+  servings: number;
+  servingsEaten: number;
+}
+
+const HEADING_PATTERN = /^(for (the|a)\b|to (serve|garnish|finish|decorate)$|ingredients$|#)/i;
+
+/** Returns true for a blank line or a section heading, such as "For the sauce:". */
+function isHeading(text: string): boolean {
+  const hasContentAfterColon = /:\s?\S/.test(text);
+  if (!/\p{L}/u.test(text)) return true;
+  return !hasContentAfterColon && !/^\d/.test(text) && (text.endsWith(':') || HEADING_PATTERN.test(text));
+}
+
+/** Removes the heading from "For the glaze: 2 tbsp honey" or "Optional: chives". */
+function removeInlineHeading(text: string): string {
+  return text.replace(/^(for |to |optional|garnish|topping)[^:]{0,40}:/i, '');
+}
+
+/** Splits "salt and pepper" or "blueberries, raspberries and grapes" into one line for each food. */
+function splitFoodList(index: FoodIndex, text: string): IngredientLine[] {
+  const line = parseIngredientLine(text);
+  const hasAmount = line.quantity !== null || line.unit !== null;
+  const parts = [line.name, ...(hasAmount ? [] : line.notes)].flatMap((part) => part.split(/\band\b|&/i));
+  const names = parts.map((part) => part.trim()).filter((part) => matchFood(index, part));
+  const nameParts = line.name.split(/\band\b|&/i).map((part) => part.trim());
+  if (
+    names.length < 2 ||
+    (matchFood(index, line.name) && nameParts.length > 1) ||
+    !nameParts.every((part) => names.includes(part))
+  ) {
+    return [line];
+  }
+  const quantity =
+    line.quantity !== null && !/\beach\b/i.test(text) ? line.quantity / names.length : line.quantity;
+  const notes = line.notes.filter((note) => !names.some((name) => note.includes(name)));
+  return names.map((name) => ({ ...line, name, quantity, notes, statedMass: null }));
+}
+
+/** Converts each ingredient line to the grams eaten. A line with no matching food becomes an unmatched item. */
+export function convertRecipeToItems(
+  index: FoodIndex,
+  { ingredients, servings, servingsEaten }: RecipePortion,
+): DraftItemInput[] {
+  const eatenShare = servingsEaten / servings;
+  if (!(servings > 0 && eatenShare > 0 && Number.isFinite(eatenShare))) {
+    throw new RangeError(
+      `servings and servingsEaten must be positive, received ${servings} and ${servingsEaten}`,
+    );
+  }
+  return ingredients
+    .map((text) => text.trim())
+    .filter((text) => !isHeading(text))
+    .flatMap((text) =>
+      splitFoodList(index, removeInlineHeading(text)).map((line) => {
+        const match = matchIngredient(index, line);
+        const { weightG, isGuessed } = weighIngredient(match?.food ?? null, line, servings);
+        const eatenG = weightG * eatenShare;
+        const portionG = clampPortion(eatenG);
+        const isUncertain = isGuessed || eatenG > MAX_PORTION_G || (match?.isUncertain ?? false);
+        return match
+          ? { ...createFoodPortion(match.food, portionG), isUncertain }
+          : { label: line.name || text, portionG, food: null, isUncertain };
+      }),
+    );
+}
