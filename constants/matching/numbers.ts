@@ -3,7 +3,6 @@ const SMALL_NUMBER_WORDS = `one two three four five six seven eight nine ten ele
 const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 export const NUMBER_BY_WORD: ReadonlyMap<string, number> = new Map([
-  ['zero', 0],
   ...SMALL_NUMBER_WORDS.map((word, position) => [word, position + 1] as const),
   ...TENS_WORDS.map((word, position) => [word, (position + 2) * 10] as const),
 ]);
@@ -31,4 +30,4 @@ export const VAGUE_NUMBER_BY_WORD: ReadonlyMap<string, number> = new Map([
 
 /** Food names that start like an amount. */
 export const NUMERIC_NAME_PATTERN =
-  /\b(?:half[ -](?:and|&|n)[ -]half|half[ -]fat|thousand island|quarter[ -]pounders?|pound cake|(?:five|5|seven|7)[ -]spice|7[ -]?up|(?:three|four|five|3|4|5)[ -](?:bean|cheese|grain)(?= [a-z]{3})(?! and| with| slices| sticks| sandwiches| crackers)|00 flour|(?:coke|cola|pepsi|sprite) zero)\b/;
+  /\b(?:half[ -](?:and|&|n)[ -]half|half[ -]fat|thousand island|quarter[ -]pounders?|pound cake|(?:five|5|seven|7)[ -]spice|7[ -]?up|(?:three|four|five|3|4|5)[ -](?:bean|cheese|grain)(?= [a-z]{3})(?! and| with| slices| sticks| sandwiches| crackers)|00 flour)\b/;

@@ -1,4 +1,4 @@
-/** Words and phrases of meal descriptions. Each list is separated by commas. */
+// The vocabulary of meal descriptions. Lists of phrases are separated by commas, and lists of words by spaces.
 
 /** Ends one item and starts the next. */
 export const CONNECTORS = `and, with, w, plus, or, then, also, but, on, on top of, in, into, inside, over, under, as well as,
@@ -11,12 +11,12 @@ export const CONNECTORS = `and, with, w, plus, or, then, also, but, on, on top o
 /** Starts the list of a dish's ingredients. */
 export const COMPOSITION_CONNECTORS = `made with, made of, made from, made using, made out of, made up of, using,
   consisting of, consisted of, consists of, composed of, comprised of, containing, contained, including, included,
-  which had, that had, by mixing`;
+  which had, that had, by mixing, salad of`;
 
 /** Says who ate and when. Also ends an item. */
 export const NARRATION = `i, ive, im, id, we, weve, she, he, they, had, has, have, having, ate, eat, eaten, eating,
-  drank, drunk, drink some, drink a, drinking, made, make, ordered, grabbed, got, enjoyed, consumed, tried, used,
-  added, add, put, took, finished, fixed, opened, tossed a, snacked on, munched on, was, were, is, are, am, be, been, did,
+  drank, drunk, drinking, made, make, chose, bought, ordered, grabbed, got, enjoyed, consumed, tried, used,
+  added, add, put, took, finished, fixed, opened, snacked on, munched on, was, were, is, are, am, be, been, did,
   went for, went out for, went with, woke up, going to, want to, decided to, started with, log, please, think, guess,
   um, umm, uh, uhh, er, erm, hmm, oh, okay, ok, yeah, yes, you know, lets see, let me see, let me think, basically, actually,
   today, todays, tonight, yesterday, this morning, this afternoon, this evening, last night, that night, earlier, later, later on,
@@ -33,11 +33,14 @@ export const CONTEXT_MARKERS =
 export const NEGATIONS = `without, w/o, minus, hold the, except, except for, instead of, rather than, skipped, not,
   didnt have, didnt eat, didnt add, didnt drink, did not have, did not eat, did not add, did not drink, left out, never had`;
 
+export const SMALL_AMOUNTS = `a little, a little bit, a bit of, bit of, a tiny bit, a touch of, a hint of, a tad,
+  a small amount, just a little`;
+
 /** Carries no meaning at the start or end of an item. */
-export const FILLER_WORDS = `some of the a an my our his her it its them that this these those there here so well just like
+export const FILLER_WORDS = `some about around approximately roughly of the a an my our his her it its them that this these those there here so well just like
   maybe probably only too also all really very nice lovely delicious tasty quick simple usual another more other few bit
   myself me us each both together up down out off again either any breakfast brunch lunch dinner supper snack meal dessert
-  morning afternoon evening night day time lunchtime dinnertime midday noon mid late hour pm oclock top side left leftover
+  morning afternoon evening night day time lunchtime dinnertime midday noon mid late hour pm oclock side left leftover
   nothing else what you do kind sort type home now no sorry wait mean course lot lots plenty`;
 
 /** The last word of a dish whose name can list its fillings: "ham and cheese sandwich". */
@@ -53,7 +56,8 @@ export const FILLING_WORDS = `ham cheese egg bacon sausage chicken turkey beef s
 /** Names that contain a connector and may be missing from the catalogue. */
 export const FIXED_NAMES = `sweet and sour, hot and sour, salt and vinegar, salt and pepper squid, gin and tonic, surf and turf,
   bubble and squeak, bangers and mash, cookies and cream, toad in the hole, pigs in blankets, corn on the cob, chicken a la king,
-  mac and cheese, macaroni and cheese, fish and chips, bread and butter pudding, peanut butter and jelly, peanut butter and jam`;
+  mac and cheese, macaroni and cheese, fish and chips, bread and butter pudding, peanut butter and jelly, peanut butter and jam,
+  roast dinner, sunday roast, english breakfast, cooked breakfast, fry up, take out, pot roast`;
 
 export const SALAD_LEAF_WORDS =
   'lettuce spinach kale arugula rocket romaine iceberg watercress green leaf cabbage cucumber';

@@ -6,23 +6,23 @@ import {
   FIXED_NAMES,
   NARRATION,
   NEGATIONS,
+  SMALL_AMOUNTS,
 } from '../../constants/matching/speech';
 import { findFoodByTerms } from '../foods/match';
 import { isQualifierTerm } from '../foods/qualifiers';
 import type { FoodIndex } from '../foods/search';
 import { splitWords } from '../foods/terms';
 import { NO_AMOUNT, readAmount, type Amount } from './amount';
-import type { Parsed } from './quantity';
+import { ARTICLES, type Parsed } from './quantity';
 import { getWord, isWordToken, splitTokens, type Token } from './tokens';
 
 /** What separates a phrase from the one before it. `none` is a new amount with no word between. */
-export type Boundary =
+type Boundary =
   'none' | 'comma' | 'and' | 'or' | 'connector' | 'composition' | 'sentence' | 'context' | 'negation' | 'no';
 
 /** An amount and the words after it. Either can be missing. */
 export interface Phrase {
   boundary: Boundary;
-  /** The tokens of the boundary, as written. */
   boundaryTokens: Token[];
   amount: Amount | null;
   nameTokens: Token[];
@@ -30,36 +30,43 @@ export interface Phrase {
 
 const MAX_NAME_TOKEN_COUNT = 8;
 const FILLERS = new Set(splitWords(FILLER_WORDS));
+const CLOCK_TIME_PATTERN =
+  /\b(?:\d\d?(?:[:.]\d\d)? ?(?:[ap]\.?m\b|o['’]?clock)|\d\d?:\d\d|at \d\d?(?:\.\d\d)?\b(?![:\d]| ?[ap]\.?m\b))/gi;
+/** Units that are also foods, when no name follows: "a 10 ounce fillet". */
+const FOOD_UNITS = ['fillet', 'rib', 'bar', 'wedge', 'rasher', 'shot', 'pint', 'clove'];
 
-function listEntries<Value>(list: string, value: Value): [string, Value][] {
-  return list.split(',').map((entry) => [
-    splitTokens(entry.trim().replace(/\s+/g, ' '))
-      .map(({ word }) => word)
-      .join(' '),
-    value,
-  ]);
+function joinWords(tokens: readonly Token[]): string {
+  return tokens.map(({ word }) => word).join(' ');
+}
+
+function splitList(list: string): string[] {
+  return list.split(',').map((entry) => joinWords(splitTokens(entry.trim())));
+}
+
+function listBoundaries(texts: readonly string[], boundary: Boundary): [string, Boundary][] {
+  return texts.map((text) => [text, boundary]);
 }
 
 const BOUNDARY_BY_TEXT = new Map<string, Boundary>([
-  ...listEntries<Boundary>(CONNECTORS, 'connector'),
-  ...listEntries<Boundary>(COMPOSITION_CONNECTORS, 'composition'),
-  ...listEntries<Boundary>(NARRATION, 'sentence'),
-  ...listEntries<Boundary>(CONTEXT_MARKERS, 'context'),
-  ...listEntries<Boundary>(NEGATIONS, 'negation'),
-  ...['.', '!', '?', ';', ':', '\n'].map((mark): [string, Boundary] => [mark, 'sentence']),
-  ...[',', '(', ')', '-', '+', '/', '•'].map((mark): [string, Boundary] => [mark, 'comma']),
-  ['and', 'and'],
-  ['or', 'or'],
-  ['nor', 'or'],
+  ...listBoundaries(splitList(CONNECTORS), 'connector'),
+  ...listBoundaries(splitList(COMPOSITION_CONNECTORS), 'composition'),
+  ...listBoundaries(splitList(NARRATION), 'sentence'),
+  ...listBoundaries(splitList(CONTEXT_MARKERS), 'context'),
+  ...listBoundaries(splitList(NEGATIONS), 'negation'),
+  ...listBoundaries(['.', '!', '?', ';', '\n'], 'sentence'),
+  ...listBoundaries([',', ':', '(', ')', '-', '+', '/', '•'], 'comma'),
+  ...listBoundaries(['and', 'n'], 'and'),
+  ...listBoundaries(['or', 'nor'], 'or'),
   ['no', 'no'],
 ]);
-const FIXED_NAME_TEXTS = new Map(listEntries(FIXED_NAMES, true));
+const FIXED_NAME_TEXTS = new Set(splitList(FIXED_NAMES));
+const SMALL_AMOUNT_TEXTS = new Set(splitList(SMALL_AMOUNTS));
 
 /** Reads the longest run of tokens for which `find` returns a value. */
 function readLongest<Value>(
   tokens: readonly Token[],
   start: number,
-  find: (run: Token[]) => Value | null | undefined,
+  find: (run: Token[]) => Value | false | null | undefined,
 ): Parsed<Value> | null {
   for (let end = Math.min(start + MAX_NAME_TOKEN_COUNT, tokens.length); end > start; end -= 1) {
     const value = find(tokens.slice(start, end));
@@ -68,104 +75,110 @@ function readLongest<Value>(
   return null;
 }
 
-function joinWords(tokens: readonly Token[]): string {
-  return tokens.map(({ word }) => word).join(' ');
-}
-
 function readBoundary(tokens: readonly Token[], start: number): Parsed<Boundary> | null {
+  // The word after "I" in "I devoured a pizza" is a verb, whether or not it is listed.
+  const isVerb = ['i', 'we'].includes(getWord(tokens, start - 1)) && getWord(tokens, start).endsWith('ed');
+  const boundary =
+    readLongest(tokens, start, (run) => BOUNDARY_BY_TEXT.get(joinWords(run))) ??
+    (isVerb ? { value: 'sentence', end: start + 1 } : null);
   // Part of a hyphenated word, such as "bone-in", separates nothing.
-  if (tokens[start]?.separator === '-') return null;
-  const boundary = readLongest(tokens, start, (run) => BOUNDARY_BY_TEXT.get(joinWords(run)));
-  return boundary && tokens[boundary.end]?.separator !== '-' ? boundary : null;
+  const isHyphenated =
+    boundary && [start, boundary.end].some((position) => tokens[position]?.separator === '-');
+  return isHyphenated && tokens.slice(start, boundary.end).every(isWordToken) ? null : boundary;
 }
 
-/** Reads a name of several words that must not be split, such as "fish and chips" or "milk, whole". */
-function readCompoundName(index: FoodIndex, tokens: readonly Token[], start: number): number | null {
-  const name = readLongest(tokens, start, (run) => {
-    const words = run.filter(isWordToken);
-    if (words.length < 2 || words[0] !== run[0] || words[words.length - 1] !== run[run.length - 1])
-      return false;
-    if (FIXED_NAME_TEXTS.has(joinWords(run))) return true;
-    const food = findFoodByTerms(
-      index,
-      words.map(({ term }) => term),
-    );
+/** Returns the end of a name of several words that must not be split: "fish and chips", "milk, whole". */
+function findCompoundNameEnd(index: FoodIndex, tokens: readonly Token[], start: number): number | undefined {
+  return readLongest(tokens, start, (run) => {
+    const terms = run.filter(isWordToken).map(({ term }) => term);
+    if (terms.length < 2) return false;
+    const food = findFoodByTerms(index, terms);
+    if (terms.length === run.length) return food !== null || FIXED_NAME_TEXTS.has(joinWords(run));
     // Punctuation belongs to a name only if the food's own name has it: "chicken, soup" is two foods.
-    return (
-      food && (words.length === run.length || joinWords(splitTokens(food.name)).startsWith(joinWords(run)))
-    );
-  });
-  return name?.end ?? null;
+    return food !== null && joinWords(splitTokens(food.name)) === joinWords(run);
+  })?.end;
 }
 
-/** Reads an amount, unless its words are part of the name: "chicken strips", "rib eye", "bay leaf". */
+/** Reads an amount, unless its words are part of the name: "chicken strips", "rib eye", "apricot half". */
 function readPhraseAmount(
   index: FoodIndex,
   tokens: readonly Token[],
   start: number,
-  hasName: boolean,
+  isAfterName: boolean,
 ): Parsed<Amount> | null {
-  if (getWord(tokens, start) === 'x' && hasName) return readAmount(tokens, start + 1);
-  const amount = readAmount(tokens, start);
+  const smallAmount = readLongest(tokens, start, (run) => SMALL_AMOUNT_TEXTS.has(joinWords(run)));
+  if (smallAmount && findCompoundNameEnd(index, tokens, smallAmount.end - 1) === undefined) {
+    return { value: { ...NO_AMOUNT, size: 'small' }, end: smallAmount.end };
+  }
+  const firstToken = tokens[start];
+  const amount = readAmount(tokens, firstToken?.word === 'x' ? start + 1 : start);
   if (!amount) return null;
+
   const { quantity, unit } = amount.value;
-  const isFollowedByOf = getWord(tokens, amount.end) === 'of';
-  if (quantity === null && hasName && !isFollowedByOf) return null;
-  if (
-    hasName &&
-    tokens[start]?.term === 'half' &&
-    unit === null &&
-    !['a', 'an', 'of'].includes(getWord(tokens, start + 1))
-  )
-    return null;
+  const isBeforeOf = getWord(tokens, amount.end) === 'of';
+  if (isAfterName && quantity === null && !(isBeforeOf && firstToken?.word === firstToken?.term)) return null;
+  const isHalfOfNext = unit !== null || [...ARTICLES, 'of'].includes(getWord(tokens, start + 1));
+  if (isAfterName && firstToken?.term === 'half' && !isHalfOfNext) return null;
 
   const unitStart = amount.end - 1;
-  const isUnitInName =
-    unit !== null && !isFollowedByOf && readCompoundName(index, tokens, unitStart) !== null;
-  if (!isUnitInName) return amount;
-  return quantity === null ? null : { value: { ...amount.value, unit: null, size: null }, end: unitStart };
-}
-
-function trimFillers(tokens: readonly Token[]): Token[] {
-  const isContent = (token: Token): boolean => isWordToken(token) && !FILLERS.has(token.word);
-  const start = tokens.findIndex(isContent);
-  const trailingCount = [...tokens].reverse().findIndex((token) => isContent(token) || token.word === ')');
-  return start === -1 ? [] : tokens.slice(start, tokens.length - trailingCount);
-}
-
-/** Splits a description at connectors, narration and new amounts. Phrases with no content are included. */
-export function splitPhrases(index: FoodIndex, text: string): Phrase[] {
-  const tokens = splitTokens(text);
-  let phrase: Phrase = { boundary: 'sentence', boundaryTokens: [], amount: null, nameTokens: [] };
-  const phrases = [phrase];
-  /** The fillers at these tokens are part of a known name, such as "breakfast cereal". */
-  const startPhrase = (boundary: Boundary, boundaryTokens: Token[], amount: Amount | null): void => {
-    phrase = { boundary, boundaryTokens, amount, nameTokens: [] };
-    phrases.push(phrase);
-  };
-
-  let position = 0;
-  while (position < tokens.length) {
-    const hasName = trimFillers(phrase.nameTokens).some(
-      ({ term }) => !isQualifierTerm(term) || index.headTerms.has(term),
-    );
-    const nameEnd = readCompoundName(index, tokens, position);
-    const boundary = nameEnd === null ? readBoundary(tokens, position) : null;
-    const amount = nameEnd === null && !boundary ? readPhraseAmount(index, tokens, position, hasName) : null;
-    const end = nameEnd ?? boundary?.end ?? amount?.end ?? position + 1;
-
-    if (boundary) startPhrase(boundary.value, tokens.slice(position, end), null);
-    else if (amount && hasName) startPhrase('none', [], amount.value);
-    else if (amount) phrase.amount = combineAmounts(phrase.amount, amount.value);
-    else phrase.nameTokens.push(...tokens.slice(position, end));
-    position = end;
-  }
-  return phrases.map((each) => ({ ...each, nameTokens: trimFillers(each.nameTokens) }));
+  const isLastWord = amount.end >= tokens.length || readBoundary(tokens, amount.end) !== null;
+  const isUnitName =
+    (isLastWord && !isAfterName && FOOD_UNITS.includes(tokens[unitStart]?.term ?? '')) ||
+    (unit !== null && !isBeforeOf && findCompoundNameEnd(index, tokens, unitStart) !== undefined);
+  if (!isUnitName) return amount;
+  return quantity === null ? null : { value: { ...amount.value, unit: null }, end: unitStart };
 }
 
 /** Combines two amounts of one item: "half of a 12 oz can", "two slices of a large pizza". */
 function combineAmounts(first: Amount | null, second: Amount): Amount {
   if (!first) return second;
-  if (first.unit !== null && (second.unit === null || second.quantity === null)) return first;
-  return { ...NO_AMOUNT, ...second, quantity: (first.quantity ?? 1) * (second.quantity ?? 1) };
+  const isSecondVague = second.quantity === null || (second.unit === null && second.packageSize === null);
+  if ((first.unit !== null || first.packageSize !== null) && isSecondVague) return first;
+  return { ...second, quantity: (first.quantity ?? 1) * (second.quantity ?? 1) };
+}
+
+function trimTokens(tokens: readonly Token[], isContent: (token: Token) => boolean): Token[] {
+  const contentFlags = tokens.map(isContent);
+  return tokens.slice(Math.max(contentFlags.indexOf(true), 0), contentFlags.lastIndexOf(true) + 1);
+}
+
+/** Splits a description at connectors, narration and new amounts. Phrases with no content are included. */
+export function splitPhrases(index: FoodIndex, text: string): Phrase[] {
+  const tokens = splitTokens(text.replace(CLOCK_TIME_PATTERN, ';'));
+  const compoundNameTokens = new Set<Token>();
+  const isContent = (token: Token): boolean =>
+    compoundNameTokens.has(token) || (isWordToken(token) && !FILLERS.has(token.word));
+
+  let phrase: Phrase = { boundary: 'sentence', boundaryTokens: [], amount: null, nameTokens: [] };
+  const phrases = [phrase];
+  let hasName = false;
+  let position = 0;
+  while (position < tokens.length) {
+    const nameEnd = findCompoundNameEnd(index, tokens, position);
+    const boundary = nameEnd ? null : readBoundary(tokens, position);
+    const amount: Parsed<Amount> | null =
+      nameEnd || boundary ? null : readPhraseAmount(index, tokens, position, hasName);
+    const run = tokens.slice(position, nameEnd ?? boundary?.end ?? amount?.end ?? position + 1);
+    position += run.length;
+
+    if (boundary || (amount && hasName)) {
+      phrase = {
+        boundary: boundary?.value ?? 'none',
+        boundaryTokens: boundary ? run : [],
+        amount: amount?.value ?? null,
+        nameTokens: [],
+      };
+      phrases.push(phrase);
+      hasName = false;
+    } else if (amount) {
+      phrase.amount = combineAmounts(phrase.amount, amount.value);
+    } else {
+      if (nameEnd) run.forEach((token) => compoundNameTokens.add(token));
+      phrase.nameTokens.push(...run);
+      hasName ||= run.some(
+        (token) => isContent(token) && (!isQualifierTerm(token.term) || index.headTerms.has(token.term)),
+      );
+    }
+  }
+  return phrases.map((each) => ({ ...each, nameTokens: trimTokens(each.nameTokens, isContent) }));
 }

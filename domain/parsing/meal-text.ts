@@ -1,7 +1,6 @@
 import type { SuggestedItem } from '../api/meal-items';
 import { clampPortion, MAX_PORTION_G } from '../foods/portion';
 import type { FoodIndex } from '../foods/search';
-import { NO_AMOUNT } from './amount';
 import { findFoodMentions, type FoodMention } from './meal-mentions';
 import { calculateWeight, getCookedWeightRatio } from './weight';
 
@@ -9,8 +8,8 @@ import { calculateWeight, getCookedWeightRatio } from './weight';
 const CONFIDENCE = { statedAmount: 0.95, guessedAmount: 0.7, unknownFood: 0.4, amountOutOfRange: 0.2 };
 
 export function createSuggestedItem({ label, food, amount }: FoodMention): SuggestedItem {
-  const { weightG, isGuessed } = calculateWeight(food, amount ?? NO_AMOUNT);
-  const isDryWeight = food && amount?.unit && /\b(dry|dried|raw|uncooked)\b/i.test(label);
+  const { weightG, isGuessed } = calculateWeight(food, amount);
+  const isDryWeight = food && amount.unit && /\b(dry|dried|raw|uncooked)\b/i.test(label);
   const eatenG = weightG * ((isDryWeight ? getCookedWeightRatio(food) : null) ?? 1);
 
   let confidence = isGuessed ? CONFIDENCE.guessedAmount : CONFIDENCE.statedAmount;

@@ -22,7 +22,7 @@ export function parseMealQuery(index: FoodIndex, query: string): DraftItemInput[
   // One word cannot hold both an amount and a name.
   if (!/[\s,\d]/.test(query.trim()) || matchFood(index, query)) return null;
   const mentions = findFoodMentions(index, query);
-  const hasAmount = mentions.some(({ amount }) => amount && amount.quantity !== null);
+  const hasAmount = mentions.some(({ amount }) => amount.quantity !== null);
   // "Milk, who" and "fish and ch" are the start of one food's name.
   const isList =
     mentions.length > 1 && (mentions.every(({ food }) => food) || searchFoods(index, query).length === 0);

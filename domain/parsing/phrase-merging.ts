@@ -1,0 +1,124 @@
+import { DISH_WORDS, FILLING_WORDS } from '../../constants/matching/speech';
+import type { Food } from '../foods/food';
+import { isQualifierTerm } from '../foods/qualifiers';
+import { matchFood, type FoodIndex } from '../foods/search';
+import { createTermSet } from '../foods/terms';
+import { isMeasurementUnit } from './amount';
+import type { Phrase } from './meal-phrases';
+import { joinTokens, type Token } from './tokens';
+
+export const DISH_TERMS = createTermSet(DISH_WORDS);
+const FILLING_TERMS = createTermSet(FILLING_WORDS);
+const SLICED_DISH_TERMS = createTermSet('pizza pie cake quiche tart');
+
+export function matchTokens(index: FoodIndex, tokens: readonly Token[]): Food | null {
+  return matchFood(index, joinTokens(tokens));
+}
+
+export function getLastTerm({ nameTokens }: Phrase): string {
+  return nameTokens[nameTokens.length - 1]?.term ?? '';
+}
+
+/** Removes phrases with no content. A comma or "and" after one takes over its boundary. */
+function removeEmptyPhrases(phrases: readonly Phrase[]): Phrase[] {
+  const keptPhrases: Phrase[] = [];
+  let skippedBoundary: Phrase['boundary'] | null = null;
+  for (const phrase of phrases) {
+    const isListBoundary = phrase.boundary === 'comma' || phrase.boundary === 'and';
+    const boundary: Phrase['boundary'] =
+      isListBoundary && (skippedBoundary === 'sentence' || skippedBoundary === 'composition')
+        ? skippedBoundary
+        : phrase.boundary;
+    const isEmpty = phrase.nameTokens.length === 0 && !phrase.amount;
+    if (!isEmpty) keptPhrases.push({ ...phrase, boundary });
+    skippedBoundary = isEmpty ? boundary : null;
+  }
+  return keptPhrases;
+}
+
+/** Returns true for the two halves of "ham and cheese sandwich". */
+function isSplitDish(index: FoodIndex, first: Phrase, second: Phrase): boolean {
+  const dishTerm = getLastTerm(second);
+  if (second.boundary !== 'and' || second.nameTokens.length < 2 || !DISH_TERMS.has(dishTerm)) return false;
+  // The word is compared, not the term, because a plural is a food of its own: "eggs and tomato soup".
+  const isFilling = FILLING_TERMS.has(first.nameTokens[first.nameTokens.length - 1]?.word ?? '');
+  const isPortioned = ['gram', 'ounce', 'slice', 'piece'].includes(first.amount?.unit ?? '');
+  const isSecondKnown = matchTokens(index, second.nameTokens) !== null;
+  const isSecondFilled =
+    FILLING_TERMS.has(second.nameTokens[0]?.term ?? '') && !/juice|sauce|dressing/.test(dishTerm);
+  return isFilling && (isSecondFilled || !isSecondKnown) && (!isPortioned || SLICED_DISH_TERMS.has(dishTerm));
+}
+
+/** Returns true when two neighbouring phrases name one food. */
+function isSameFood(index: FoodIndex, first: Phrase, second: Phrase): boolean {
+  if (second.amount || first.nameTokens.length === 0 || second.nameTokens.length === 0) return false;
+  if (second.boundary !== 'and' && second.boundary !== 'comma') return false;
+
+  // "Peeled, chopped cucumber".
+  const isFirstModifier =
+    first.nameTokens.every(({ term }) => isQualifierTerm(term)) && !matchTokens(index, first.nameTokens);
+  // "Milk (lactose-free)".
+  const isSecondModifier =
+    second.boundary === 'comma' &&
+    !matchTokens(index, second.nameTokens) &&
+    (getLastTerm(second) === 'free' ||
+      matchTokens(
+        index,
+        [...first.nameTokens, ...second.nameTokens].map((token) => ({ ...token, separator: ' ' })),
+      ) !== null);
+  return isFirstModifier || isSecondModifier || isSplitDish(index, first, second);
+}
+
+function joinSplitNames(index: FoodIndex, phrases: readonly Phrase[]): Phrase[] {
+  const joinedPhrases: Phrase[] = [];
+  for (const phrase of phrases) {
+    const previous = joinedPhrases[joinedPhrases.length - 1];
+    if (previous && isSameFood(index, previous, phrase)) {
+      const [boundaryToken] = phrase.boundaryTokens;
+      const comma =
+        boundaryToken?.word === '('
+          ? [{ ...boundaryToken, text: ',', separator: '' }]
+          : phrase.boundaryTokens;
+      const nameTokens = phrase.nameTokens.map((token, position) =>
+        position === 0 ? { ...token, separator: ' ' } : token,
+      );
+      previous.nameTokens = [...previous.nameTokens, ...comma, ...nameTokens];
+    } else {
+      joinedPhrases.push({ ...phrase });
+    }
+  }
+  return joinedPhrases;
+}
+
+/** Returns true if the amount of `phrase`, which has no name, describes the food of `previous`. */
+function isTrailingAmount(previous: Phrase, { amount, boundary }: Phrase): boolean {
+  if (boundary === 'context' || (boundary === 'sentence' && amount?.unit === null)) return false;
+  return (
+    !previous.amount || (!isMeasurementUnit(previous.amount.unit) && isMeasurementUnit(amount?.unit ?? null))
+  );
+}
+
+/** Gives each amount to the name before it in "rice 150 g chicken 200 g" and "rice, about 150 g". */
+function attachTrailingAmounts(phrases: readonly Phrase[]): Phrase[] {
+  const namedPhrases: Phrase[] = [];
+  for (const phrase of phrases) {
+    if (phrase.nameTokens.length > 0) {
+      namedPhrases.push({ ...phrase });
+      continue;
+    }
+    let runStart = namedPhrases.length - 1;
+    while (runStart > 0 && namedPhrases[runStart]?.boundary === 'none') runStart -= 1;
+    const isAmountLastRun = phrase.boundary === 'none' && !namedPhrases[runStart]?.amount;
+    const owners = namedPhrases.slice(isAmountLastRun ? runStart : -1);
+    if (!owners[0] || !isTrailingAmount(owners[0], phrase)) continue;
+    owners.forEach((owner, position) => {
+      owner.amount = (owners[position + 1] ?? phrase).amount;
+    });
+  }
+  return namedPhrases;
+}
+
+/** Merges the phrases that describe one food, so that each remaining phrase has a name. */
+export function mergePhrases(index: FoodIndex, phrases: readonly Phrase[]): Phrase[] {
+  return attachTrailingAmounts(joinSplitNames(index, removeEmptyPhrases(phrases)));
+}
