@@ -1,0 +1,111 @@
+import { CATALOG_SYNONYMS, INDUSTRIAL_INGREDIENTS } from '../../constants/label-ingredients/compositions';
+import { FORM_WORDS, type IngredientKind } from '../../constants/label-ingredients/vocabulary';
+import type { Food } from '../foods/food';
+import { calculatePortionAmounts } from '../foods/portion';
+import { matchFood, type FoodIndex } from '../foods/search';
+import { createTermSet } from '../foods/terms';
+import { mapSubgroups, type SubgroupAmounts } from '../subgroups';
+import { listSignals } from './ingredient-flags';
+import { findFodmapFreeKind, listSignificantTerms } from './ingredient-vocabulary';
+
+export interface IngredientComposition {
+  amountsPer100G: SubgroupAmounts;
+  /** The part of the weight that is not water, from 0 to 1. */
+  solidsFraction: number;
+  kind: IngredientKind | 'staple' | 'food';
+}
+
+/** Typical values: the catalogue has no water content. */
+const SOLIDS_FRACTIONS = { fresh: 0.13, cooked: 0.35, concentrated: 0.6, dried: 0.9 };
+const DRIED_TERMS = createTermSet(FORM_WORDS.dried);
+const CONCENTRATED_TERMS = createTermSet(FORM_WORDS.concentrated);
+const FORM_TERMS = createTermSet(Object.values(FORM_WORDS).join(' '));
+const CONJUNCTION_PATTERN = / (?:and or|and|or|with|in) /;
+
+function getSolidsFraction({ name, category, cutoffGroup }: Food): number {
+  if (/\b(dried|dry|powder|ground|flour|raisins|sultanas|currants|prunes|dates)\b/i.test(name)) return 1;
+  if (/\b(cooked|boiled|canned)\b/i.test(name) && cutoffGroup === 'staple') return SOLIDS_FRACTIONS.cooked;
+  const isFresh = cutoffGroup === 'freshProduce' || /\b(fruit|vegetable|milk|drink)/i.test(category);
+  return isFresh ? SOLIDS_FRACTIONS.fresh : 1;
+}
+
+/** Removing water raises the food to `minSolidsFraction`, and its FODMAPs in proportion. */
+function createFoodComposition(food: Food, minSolidsFraction = 0): IngredientComposition {
+  const foodSolidsFraction = getSolidsFraction(food);
+  const solidsFraction = Math.max(foodSolidsFraction, minSolidsFraction);
+  return {
+    amountsPer100G: calculatePortionAmounts(food, (100 * solidsFraction) / foodSolidsFraction),
+    solidsFraction,
+    kind: food.cutoffGroup === 'staple' ? 'staple' : 'food',
+  };
+}
+
+function matchCatalogFood(index: FoodIndex, terms: readonly string[]): Food | null {
+  const label = terms.join(' ');
+  return matchFood(index, CATALOG_SYNONYMS.find(({ pattern }) => pattern.test(label))?.label ?? label);
+}
+
+function getFormSolidsFraction(terms: readonly string[]): number {
+  if (terms.includes('rehydrated') || terms.includes('reconstituted')) return 0;
+  if (terms.some((term) => DRIED_TERMS.has(term))) return SOLIDS_FRACTIONS.dried;
+  return terms.some((term) => CONCENTRATED_TERMS.has(term)) ? SOLIDS_FRACTIONS.concentrated : 0;
+}
+
+/** Prefers the catalogue's own entry for a processed form, and otherwise derives it from the plain food. */
+function findCatalogComposition(index: FoodIndex, terms: readonly string[]): IngredientComposition | null {
+  const exactFood = matchCatalogFood(index, terms);
+  if (exactFood) return createFoodComposition(exactFood);
+  const plainFood = matchCatalogFood(
+    index,
+    terms.filter((term) => !FORM_TERMS.has(term)),
+  );
+  return plainFood && createFoodComposition(plainFood, getFormSolidsFraction(terms));
+}
+
+function findIndustrialComposition(terms: readonly string[]): IngredientComposition | null {
+  const label = terms.join(' ');
+  const amountsG = INDUSTRIAL_INGREDIENTS.find(({ pattern }) => pattern.test(label))?.amountsG;
+  if (!amountsG) return null;
+  const amountsPer100G = { ...mapSubgroups(() => 0), ...amountsG };
+  return { amountsPer100G, solidsFraction: 1, kind: 'food' };
+}
+
+function findFodmapFreeComposition(name: string): IngredientComposition | null {
+  const signals = listSignals(name);
+  if (signals.some(({ subgroup }) => subgroup !== 'uncertain')) return null;
+  // A flavouring weighs almost nothing. Its flag covers what it may hide.
+  const kind = findFodmapFreeKind(name) ?? (/\b(flavour|flavou?ring|aroma)$/.test(name) ? 'additive' : null);
+  return kind && { amountsPer100G: mapSubgroups(() => 0), solidsFraction: kind === 'water' ? 0 : 1, kind };
+}
+
+function findSingleComposition(index: FoodIndex, name: string): IngredientComposition | null {
+  const terms = listSignificantTerms(name);
+  return (
+    findFodmapFreeComposition(name) ??
+    findIndustrialComposition(terms) ??
+    findCatalogComposition(index, terms)
+  );
+}
+
+/** The proportions in "carrots and peas" are unknown, so each subgroup takes the larger amount. */
+function combineCompositions(
+  first: IngredientComposition,
+  second: IngredientComposition,
+): IngredientComposition {
+  return {
+    ...first,
+    amountsPer100G: mapSubgroups((subgroup) => {
+      const [firstG, secondG] = [first.amountsPer100G[subgroup], second.amountsPer100G[subgroup]];
+      return firstG === null || secondG === null ? null : Math.max(firstG, secondG);
+    }),
+  };
+}
+
+/** Returns what 100 g of the named ingredient contains, or null when it is not recognised. */
+export function findComposition(index: FoodIndex, name: string): IngredientComposition | null {
+  const composition = findSingleComposition(index, name);
+  if (composition || !CONJUNCTION_PATTERN.test(name)) return composition;
+
+  const parts = name.split(CONJUNCTION_PATTERN).map((part) => findSingleComposition(index, part));
+  return parts.every((part) => part !== null) ? parts.reduce(combineCompositions) : null;
+}
