@@ -1,5 +1,5 @@
 import type { Reminder, ReminderKind } from '../../domain/protocol/reminders';
-import type { ReminderPermission, ReminderScheduler } from '../../services/reminders/reminder-services';
+import type { ReminderScheduler } from '../../services/reminders/reminder-services';
 import type { FakeControls } from './controls';
 
 interface FakeReminderScheduler extends ReminderScheduler {
@@ -11,20 +11,15 @@ interface FakeReminderScheduler extends ReminderScheduler {
 export function createFakeReminderServices(controls: FakeControls): { reminders: FakeReminderScheduler } {
   const listeners = new Set<(kind: ReminderKind) => void>();
   let scheduledReminders: readonly Reminder[] = [];
-  let hasRequestedPermission = false;
 
-  async function getPermission(): Promise<ReminderPermission> {
-    if (!hasRequestedPermission) return 'undetermined';
-    return controls.getState().isPermissionDenied ? 'denied' : 'granted';
+  async function checkPermission(): Promise<boolean> {
+    return !controls.getState().isPermissionDenied;
   }
 
   return {
     reminders: {
-      getPermission,
-      requestPermission() {
-        hasRequestedPermission = true;
-        return getPermission();
-      },
+      checkPermission,
+      requestPermission: checkPermission,
       async replaceReminders(reminders) {
         scheduledReminders = reminders;
       },

@@ -21,3 +21,14 @@ export interface Phase {
 export function findPhaseOnDate(phases: readonly Phase[], date: CalendarDate): Phase | null {
   return phases.findLast((phase) => phase.startedAt <= date) ?? phases[0] ?? null;
 }
+
+/** Returns `today`, or the open phase's start date if travel to an earlier time zone put that ahead of today. */
+export function getLatestStartDate(openPhase: Phase | null, today: CalendarDate): CalendarDate {
+  return openPhase && openPhase.startedAt > today ? openPhase.startedAt : today;
+}
+
+export const PHASE_DESCRIPTIONS: Record<PhaseKind, string> = {
+  elimination: 'Eat low-FODMAP foods for 2 to 6 weeks, to see whether symptoms ease.',
+  reintroduction: 'Test one subgroup at a time, to find what you tolerate.',
+  personalisation: 'Bring back what suits you, and note what you learn.',
+};

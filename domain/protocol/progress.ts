@@ -1,9 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { ratePortion } from '../foods/rating';
 import { calculateLoad } from '../meals/load';
 import type { Meal, MealItem } from '../meals/meal';
 import { sumNumbers } from '../numbers';
 import { ATTRIBUTION_WINDOW_MS, getMaxSeverity, isAttributedToMeal, type Symptom } from '../symptoms/symptom';
-import { getCalendarDate, type Timestamp } from '../timestamp';
+import { createTimestamp, getCalendarDate, type Timestamp } from '../timestamp';
 import type { Challenge, ChallengeDay, ChallengeOutcome } from './challenge';
 
 /** The lowest severity that gives a day the result `symptoms`. */
@@ -51,6 +52,16 @@ function isDoseItem(item: MealItem, challenge: Challenge, day: ChallengeDay): bo
   return item.id === day.id || item.label === challenge.testFood;
 }
 
+/** Returns true if `SYMPTOMS_RESULT_SEVERITY` was reached in the 24 hours before `epochMs`. */
+export function hasSymptomsBefore(symptoms: readonly Symptom[], epochMs: number): boolean {
+  return symptoms.some(
+    ({ severity, occurredAt }) =>
+      severity >= SYMPTOMS_RESULT_SEVERITY &&
+      occurredAt.epochMs < epochMs &&
+      occurredAt.epochMs >= epochMs - ATTRIBUTION_WINDOW_MS,
+  );
+}
+
 function findDose(challenge: Challenge, day: ChallengeDay, { meals, symptoms }: DiaryEntries): Dose | null {
   const meal = meals.find(({ challengeDayId }) => challengeDayId === day.id);
   if (!meal) return null;
@@ -60,6 +71,8 @@ function findDose(challenge: Challenge, day: ChallengeDay, { meals, symptoms }: 
   const doseItems = meal.items.filter((item) => isDoseItem(item, challenge, day));
   const { loadG, incompleteSubgroups } = calculateLoad(doseItems);
   const otherHighItems = meals
+    // Comparing instants first avoids formatting the date of every meal for every dose.
+    .filter((other) => Math.abs(other.eatenAt.epochMs - eatenAt.epochMs) <= 2 * millisecondsInDay)
     .filter((other) => getCalendarDate(other.eatenAt) === date)
     .flatMap(({ items }) => items.filter((item) => !doseItems.includes(item)))
     .filter(({ food, portionG }) => food && ratePortion(food, portionG).rating === 'high');
@@ -70,20 +83,20 @@ function findDose(challenge: Challenge, day: ChallengeDay, { meals, symptoms }: 
     eatenG: sumNumbers(doseItems.map(({ portionG }) => portionG)),
     amountG: incompleteSubgroups.includes(challenge.subgroup) ? null : loadG[challenge.subgroup],
     maxSeverity: getMaxSeverity(symptoms.filter((symptom) => isAttributedToMeal(symptom, eatenAt.epochMs))),
-    hasPriorSymptoms: symptoms.some(
-      ({ severity, occurredAt }) =>
-        severity >= SYMPTOMS_RESULT_SEVERITY &&
-        occurredAt.epochMs < eatenAt.epochMs &&
-        occurredAt.epochMs >= eatenAt.epochMs - ATTRIBUTION_WINDOW_MS,
-    ),
+    hasPriorSymptoms: hasSymptomsBefore(symptoms, eatenAt.epochMs),
     otherHighFoods: [...new Set(otherHighItems.map(({ label }) => label))],
   };
+}
+
+/** Returns the time from which a day without symptoms is `ok`. */
+export function getResultTime({ eatenAt }: Dose): Timestamp {
+  return createTimestamp(new Date(eatenAt.epochMs + ATTRIBUTION_WINDOW_MS));
 }
 
 function getDayResult({ status }: Challenge, dose: Dose | null, now: Date): DayResult {
   if (!dose) return status === 'planned' || status === 'active' ? 'pending' : 'stopped';
   if ((dose.maxSeverity ?? 0) >= SYMPTOMS_RESULT_SEVERITY) return 'symptoms';
-  return now.getTime() >= dose.eatenAt.epochMs + ATTRIBUTION_WINDOW_MS ? 'ok' : 'pending';
+  return now.getTime() >= getResultTime(dose).epochMs ? 'ok' : 'pending';
 }
 
 /** Returns the doses that had `result` and contained the test food. */

@@ -48,3 +48,30 @@ export function listBudgetOffers(
     return { subgroup, currentLimitG: limitsG[subgroup], offeredLimitG, toleratedAmountG };
   }).filter(({ currentLimitG, offeredLimitG }) => offeredLimitG > currentLimitG);
 }
+
+export function countTestedTargets(challenges: readonly ChallengeProgress[]): number {
+  return CHALLENGE_PRESETS.length - listUntestedTargets(challenges).length;
+}
+
+/**
+ * Returns the first target of the plan that has no result and is not active or planned, preferring those of
+ * `subgroup` and `fructanSource`. Both come from links, so unknown values are ignored.
+ */
+export function suggestTarget(
+  challenges: readonly ChallengeProgress[],
+  subgroup?: string,
+  fructanSource?: string,
+): ChallengeTarget {
+  const isClaimed = (target: ChallengeTarget): boolean =>
+    challenges.some(
+      (challenge) =>
+        isSameTarget(challenge, target) && (challenge.status !== 'stopped' || hasOutcome(challenge)),
+    );
+  const subgroupTargets = CHALLENGE_PRESETS.filter((preset) => preset.subgroup === subgroup);
+  const candidates = subgroupTargets.length > 0 ? subgroupTargets : CHALLENGE_PRESETS;
+  return (
+    subgroupTargets.find((target) => target.fructanSource === fructanSource) ??
+    candidates.find((target) => !isClaimed(target)) ??
+    subgroupTargets[0] ?? { subgroup: 'lactose', fructanSource: null }
+  );
+}

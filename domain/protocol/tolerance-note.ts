@@ -1,4 +1,5 @@
-import type { Subgroup } from '../subgroups';
+import { z } from 'zod';
+import { subgroupSchema, type Subgroup } from '../subgroups';
 
 export interface ToleranceNote {
   id: string;
@@ -7,3 +8,9 @@ export interface ToleranceNote {
   text: string;
   createdAt: number;
 }
+
+export const toleranceNoteFormSchema = z.object({
+  subgroup: subgroupSchema.nullable(),
+  text: z.string().trim().min(1, 'Write a note first'),
+});
+export type ToleranceNoteForm = z.infer<typeof toleranceNoteFormSchema>;

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import type { Reminder, ReminderKind } from '../../domain/protocol/reminders';
-import type { ReminderPermission, ReminderServices } from './reminder-services';
+import type { ReminderServices } from './reminder-services';
 
 const CHANNEL_ID = 'reminders';
 
@@ -19,18 +19,17 @@ function toTriggerInput(trigger: Reminder['trigger']): Notifications.Notificatio
     : { type: DATE, date: trigger.epochMs, channelId: CHANNEL_ID };
 }
 
-async function getPermission(): Promise<ReminderPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+async function checkPermission(): Promise<boolean> {
+  const { granted } = await Notifications.getPermissionsAsync();
+  return granted;
 }
 
-async function requestPermission(): Promise<ReminderPermission> {
+async function requestPermission(): Promise<boolean> {
   await createChannel();
   const { granted } = await Notifications.requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true },
   });
-  return granted ? 'granted' : 'denied';
+  return granted;
 }
 
 async function replaceReminders(reminders: readonly Reminder[]): Promise<void> {
@@ -63,6 +62,12 @@ function subscribeToPresses(listener: (kind: ReminderKind) => void): () => void 
 
 export function createDeviceReminderServices(): ReminderServices {
   return {
-    reminders: { getPermission, requestPermission, replaceReminders, cancelAllReminders, subscribeToPresses },
+    reminders: {
+      checkPermission,
+      requestPermission,
+      replaceReminders,
+      cancelAllReminders,
+      subscribeToPresses,
+    },
   };
 }

@@ -1,12 +1,10 @@
 import type { Reminder, ReminderKind } from '../../domain/protocol/reminders';
 
-export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
-
 /** Local notifications. Nothing here registers with a push service. */
 export interface ReminderScheduler {
-  getPermission(): Promise<ReminderPermission>;
-  /** Shows the system prompt, if the system still allows it. */
-  requestPermission(): Promise<ReminderPermission>;
+  checkPermission(): Promise<boolean>;
+  /** Shows the system prompt, if the system still allows it. Resolves to true when granted. */
+  requestPermission(): Promise<boolean>;
   /** Cancels the scheduled reminders and schedules `reminders`. Calls must not overlap. */
   replaceReminders(reminders: readonly Reminder[]): Promise<void>;
   /** Cancels the scheduled reminders and removes delivered ones from the notification list. */

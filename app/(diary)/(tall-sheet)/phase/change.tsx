@@ -1,0 +1,1 @@
+export { ChangePhaseSheet as default } from '../../../../components/protocol/ChangePhaseSheet';

@@ -1,0 +1,1 @@
+export { PhaseDatesSheet as default } from '../../../../components/protocol/PhaseDatesSheet';

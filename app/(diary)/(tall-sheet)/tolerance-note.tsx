@@ -1,0 +1,1 @@
+export { ToleranceNoteSheet as default } from '../../../components/protocol/ToleranceNoteSheet';

@@ -1,0 +1,1 @@
+export { ChallengeFormScreen as default } from '../../../components/protocol/ChallengeFormScreen';

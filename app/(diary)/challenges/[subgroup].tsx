@@ -1,0 +1,1 @@
+export { SubgroupScreen as default } from '../../../components/protocol/SubgroupScreen';

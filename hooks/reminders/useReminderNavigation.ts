@@ -1,0 +1,14 @@
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { useServices } from '../../providers/services';
+import { PROTOCOL_ROUTE } from '../protocol/routes';
+
+/** Opens the tab that a pressed reminder is about. Mount it once, where the tabs exist. */
+export function useReminderNavigation(): void {
+  const { reminders } = useServices();
+  const router = useRouter();
+  useEffect(
+    () => reminders.subscribeToPresses((kind) => router.navigate(kind === 'dose' ? PROTOCOL_ROUTE : '/')),
+    [reminders, router],
+  );
+}
