@@ -1,0 +1,1 @@
+export { FinishMealScreen as default } from '../../../components/capture/FinishMealScreen';

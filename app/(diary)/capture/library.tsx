@@ -1,0 +1,1 @@
+export { PhotoLibraryScreen as default } from '../../../components/capture/PhotoScreens';

@@ -1,0 +1,72 @@
+import { UNMATCHED_PORTION_G } from '../foods/portion';
+import { createDraftFromMeal, type DraftItem, type MealDraft } from '../meals/draft';
+import type { FoodPortion, Meal, MealItem, QueuedInput } from '../meals/meal';
+
+/** A comma between two digits is a decimal comma. */
+const TEXT_SEPARATOR_PATTERN = /[;\r\n]|(?<!\d),|,(?!\d)/;
+
+function listPlaceholderLabels(input: QueuedInput): string[] {
+  switch (input.kind) {
+    case 'photo':
+      return ['Meal in the photo'];
+    case 'barcode':
+      return [`Barcode ${input.barcode}`];
+    case 'url':
+      return [`Recipe from ${new URL(input.url).hostname.replace(/^www\./, '')}`];
+    case 'text': {
+      const labels = input.text.split(TEXT_SEPARATOR_PATTERN).map((label) => label.trim());
+      return labels.some(Boolean) ? labels.filter(Boolean) : [input.text];
+    }
+  }
+}
+
+/** Returns the unmatched items that stand for `input` until it is analysed. */
+export function createPlaceholderItems(input: QueuedInput): FoodPortion[] {
+  return listPlaceholderLabels(input).map((label) => ({ label, portionG: UNMATCHED_PORTION_G, food: null }));
+}
+
+/** Returns the placeholders that the user has neither matched nor removed. */
+function listPlaceholderItems({ queuedInput, items }: Meal): MealItem[] {
+  const labels = new Set(queuedInput ? listPlaceholderLabels(queuedInput) : []);
+  return items.filter(({ food, label }) => food === null && labels.has(label));
+}
+
+/** Returns the part of a meal's queued input that still needs analysis, or null when nothing does. */
+export function findPendingInput(meal: Meal): QueuedInput | null {
+  const { queuedInput, photoPath } = meal;
+  if (queuedInput === null) return null;
+  if (queuedInput.kind === 'photo') return photoPath === null ? null : queuedInput;
+
+  const placeholders = listPlaceholderItems(meal);
+  if (placeholders.length === 0) return null;
+  const isPartlyMatched = placeholders.length < listPlaceholderLabels(queuedInput).length;
+  if (!isPartlyMatched) return queuedInput;
+  return { kind: 'text', text: placeholders.map(({ label }) => label).join(', ') };
+}
+
+/** Returns the portion that the user entered for a queued barcode, or null if they left the default. */
+export function findEnteredPortionG(meal: Meal): number | null {
+  const [placeholder] = listPlaceholderItems(meal);
+  return placeholder && placeholder.portionG !== UNMATCHED_PORTION_G ? placeholder.portionG : null;
+}
+
+/**
+ * Replaces the placeholders of a queued meal with `analysedItems`, or keeps them when that is empty.
+ * The user's other items stay. The queued photo is no longer kept unless the user chooses so in Meal Review.
+ */
+export function createFinishedDraft(meal: Meal, analysedItems: readonly DraftItem[]): MealDraft {
+  const draft = createDraftFromMeal(meal);
+  const isPhoto = meal.queuedInput?.kind === 'photo';
+  const replacedIds = new Set(analysedItems.length > 0 ? listPlaceholderItems(meal).map(({ id }) => id) : []);
+  const keptItems = draft.items.filter(({ id }) => !replacedIds.has(id));
+  // A photo is analysed whole, so it can show foods that the user has already entered.
+  const enteredFoodIds = new Set(isPhoto ? keptItems.flatMap(({ food }) => food?.id ?? []) : []);
+
+  return {
+    ...draft,
+    items: [...keptItems, ...analysedItems.filter(({ food }) => !food || !enteredFoodIds.has(food.id))],
+    photo: draft.photo && { ...draft.photo, isKept: !isPhoto },
+    queuedInput: null,
+    hasChanges: true,
+  };
+}
