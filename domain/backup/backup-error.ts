@@ -1,4 +1,4 @@
-import { describeStorageError, isDiskFullError } from '../storage-errors';
+import { isDiskFullError } from '../storage-errors';
 
 /** Ten years with three kept photos a day take about a third of this. */
 export const MAX_BACKUP_GB = 8;
@@ -48,7 +48,11 @@ const RESTORE_PROBLEMS: Record<BackupProblem, ErrorDescription> = {
 
 export function describeRestoreError(error: unknown): ErrorDescription {
   if (error instanceof BackupError) return RESTORE_PROBLEMS[error.problem];
-  if (isDiskFullError(error)) return { title: 'Not enough space', message: describeStorageError(error) };
+  if (isDiskFullError(error))
+    return {
+      title: 'Your phone’s storage is full',
+      message: 'Free up some space, then choose the file again.',
+    };
   return {
     title: 'The backup could not be restored',
     message: 'If the file is in cloud storage, download it to this phone first, then choose it again.',

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListCard, Row, spacing, Text } from '../../design-system';
+import type { DiarySummary } from '../../domain/backup/summary';
+import { formatCalendarDate, type CalendarDate } from '../../domain/calendar';
+
+interface SummaryColumn {
+  /** Shown above the values when there are several columns. */
+  title?: string;
+  summary: DiarySummary;
+}
+
+function formatNumber(count: number): string {
+  return count.toLocaleString('en-GB');
+}
+
+export function formatFullDate(date: CalendarDate | undefined): string {
+  return date ? formatCalendarDate(date, 'd MMM yyyy') : 'None';
+}
+
+const ROWS: readonly { label: string; formatValue: (summary: DiarySummary) => string }[] = [
+  { label: 'Meals', formatValue: ({ mealCount }) => formatNumber(mealCount) },
+  { label: 'Symptoms', formatValue: ({ symptomCount }) => formatNumber(symptomCount) },
+  { label: 'Photos', formatValue: ({ photoCount }) => formatNumber(photoCount) },
+  { label: 'Challenges', formatValue: ({ challengeCount }) => formatNumber(challengeCount) },
+  { label: 'Tolerance notes', formatValue: ({ toleranceNoteCount }) => formatNumber(toleranceNoteCount) },
+  { label: 'Your own foods', formatValue: ({ customFoodCount }) => formatNumber(customFoodCount) },
+  { label: 'First entry', formatValue: ({ entryRange }) => formatFullDate(entryRange?.startDate) },
+  { label: 'Last entry', formatValue: ({ entryRange }) => formatFullDate(entryRange?.endDate) },
+];
+
+/** The counts and dates of one diary, or of two side by side. */
+export function SummaryTable({ columns }: { columns: readonly SummaryColumn[] }): ReactElement {
+  return (
+    <ListCard>
+      {columns.length > 1 && (
+        <Row gap="sm" aria-hidden style={styles.row}>
+          <Text style={styles.cell} />
+          {columns.map(({ title }) => (
+            <Text key={title} variant="captionStrong" color="secondary" align="right" style={styles.cell}>
+              {title}
+            </Text>
+          ))}
+        </Row>
+      )}
+      {ROWS.map(({ label, formatValue }) => (
+        <Row key={label} gap="sm" accessible style={styles.row}>
+          <Text variant="caption" color="secondary" style={styles.cell}>
+            {label}
+          </Text>
+          {columns.map(({ title = '', summary }) => (
+            <Text
+              key={title}
+              accessibilityLabel={`${title} ${formatValue(summary)}`.trim()}
+              variant="captionStrong"
+              align="right"
+              style={styles.cell}
+            >
+              {formatValue(summary)}
+            </Text>
+          ))}
+        </Row>
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm + spacing.xxs },
+  cell: { flex: 1, fontVariant: ['tabular-nums'] },
+});
