@@ -40,6 +40,7 @@ export type Evidence =
   | Citation
   | { kind: 'absent'; reason: string }
   | { kind: 'scaledCitation'; citation: Citation; factor: number; reason: string }
+  | { kind: 'mean'; citations: [Citation, Citation] }
   | { kind: 'similarFood'; foodId: string; factor: number; reason?: string }
   | { kind: 'reasoning'; gramsPer100G: number; reason: string };
 
@@ -55,6 +56,11 @@ export function citeCalculated(publication: Table | Paper, row: string, value: P
 /** Estimates from a published value for another form of the food, or for a related quantity. */
 export function estimateFromCitation(citation: Citation, factor: number, reason: string): Evidence {
   return { kind: 'scaledCitation', citation, factor, reason };
+}
+
+/** Averages the only two independent measurements of a food, where they disagree widely. */
+export function estimateMean(first: Citation, second: Citation): Evidence {
+  return { kind: 'mean', citations: [first, second] };
 }
 
 /** Estimates from the same subgroup of another catalogue food. */

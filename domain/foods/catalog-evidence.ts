@@ -1,5 +1,5 @@
 import type { Citation, Evidence, PublishedValue } from '../../constants/foods/evidence';
-import { roundTo } from '../numbers';
+import { roundTo, sumNumbers } from '../numbers';
 import type { Subgroup } from '../subgroups';
 import type { Food, Provenance } from './food';
 import { calculatePortionAmounts } from './portion';
@@ -49,6 +49,16 @@ export function resolveEvidence(
         basis: 'estimated',
         source: describeEstimate(describeCitation(evidence.citation), evidence.factor, evidence.reason),
       };
+    case 'mean': {
+      const results = evidence.citations.map(
+        ({ publication, row, value }) => `${convertToGrams(value)} g (${publication}, ${row})`,
+      );
+      return {
+        gramsPer100G: sumNumbers(evidence.citations.map(({ value }) => convertToGrams(value))) / 2,
+        basis: 'estimated',
+        source: `Model-labelled estimate: the mean of ${results.join(' and ')} per 100 g`,
+      };
+    }
     case 'similarFood': {
       const food = getFood(evidence.foodId);
       const amountG = calculatePortionAmounts(food, 100)[subgroup];

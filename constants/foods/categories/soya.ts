@@ -1,0 +1,128 @@
+import {
+  citeMeasured,
+  estimateAmount,
+  estimateFromCitation,
+  estimateFromFood,
+  fillSubgroups,
+  NO_MILK,
+} from '../evidence';
+import type { FoodCategory } from '../food-record';
+
+export const SOYA: FoodCategory = {
+  name: 'Soya and tofu',
+  cutoffGroup: 'staple',
+  foods: [
+    {
+      id: 'soybeans',
+      name: 'Soya beans, boiled',
+      emoji: '🫘',
+      aliases: ['soya beans', 'soybeans', 'soy beans'],
+      servingG: 120,
+      measuresG: { cup: 172 },
+      fructose: estimateFromFood('kidney-beans-boiled'),
+      lactose: NO_MILK,
+      fructan: estimateFromCitation(
+        citeMeasured('Varney 2017', 'haricot bean, cooked', 0.26),
+        1,
+        'another cooked pulse',
+      ),
+      gos: estimateFromCitation(
+        citeMeasured('CoFID 2021', '13-116 Beans, soya, dried, boiled in unsalted water', 1.1),
+        1,
+        'oligosaccharides counted as GOS',
+      ),
+      sorbitol: estimateFromCitation(
+        citeMeasured('Siva 2019', 'common bean, dried', 0.0008),
+        0.4,
+        'diluted by boiling',
+      ),
+      mannitol: estimateFromCitation(
+        citeMeasured('Siva 2019', 'common bean, dried', 0.0055),
+        0.4,
+        'diluted by boiling',
+      ),
+    },
+    {
+      id: 'edamame',
+      name: 'Edamame',
+      emoji: '🫛',
+      aliases: ['edamame beans'],
+      servingG: 80,
+      measuresG: { cup: 155 },
+      fructose: citeMeasured('USDA SR Legacy', '168411 Edamame, frozen, prepared', {
+        fructose: 0.12,
+        glucose: 0,
+      }),
+      lactose: NO_MILK,
+      fructan: estimateFromFood('green-beans'),
+      gos: estimateFromCitation(
+        citeMeasured('foodintolerances.org', 'broad bean', 0.2),
+        1,
+        'another bean picked unripe',
+      ),
+      sorbitol: estimateFromCitation(
+        citeMeasured('Siva 2019', 'common bean, dried', 0.0008),
+        0.4,
+        'diluted by boiling',
+      ),
+      mannitol: estimateFromCitation(
+        citeMeasured('Siva 2019', 'common bean, dried', 0.0055),
+        0.4,
+        'diluted by boiling',
+      ),
+    },
+    {
+      id: 'tofu-firm',
+      name: 'Tofu, firm',
+      emoji: '⬜',
+      aliases: ['extra firm tofu', 'pressed tofu', 'fried tofu', 'smoked tofu'],
+      servingG: 120,
+      measuresG: { cup: 252, piece: 350, slice: 40 },
+      fructose: citeMeasured('BLS 4.0', 'H861000 Tofu', 'trace'),
+      lactose: NO_MILK,
+      fructan: estimateAmount(0, 'soya stores GOS rather than fructans'),
+      gos: citeMeasured('Natale 2025', 'tofu', 0.1403),
+      sorbitol: estimateFromCitation(
+        citeMeasured(
+          'BLS 4.0',
+          'H844000 Plant-based yogurt alternative, made from soya, unsweetened',
+          'trace',
+        ),
+        1,
+        'another soya product',
+      ),
+      mannitol: estimateFromCitation(
+        citeMeasured(
+          'BLS 4.0',
+          'H844000 Plant-based yogurt alternative, made from soya, unsweetened',
+          'trace',
+        ),
+        1,
+        'another soya product',
+      ),
+    },
+    {
+      id: 'tofu-silken',
+      name: 'Tofu, silken',
+      emoji: '⬜',
+      aliases: ['soft tofu', 'tofu', 'bean curd'],
+      servingG: 120,
+      measuresG: { cup: 248, piece: 340 },
+      ...fillSubgroups(estimateFromFood('tofu-firm')),
+      fructose: citeMeasured('BLS 4.0', 'H861100 Silken tofu', 'trace'),
+      lactose: NO_MILK,
+      gos: estimateFromFood('soy-milk', 1, 'silken tofu is soya milk set without draining'),
+    },
+    {
+      id: 'tempeh',
+      name: 'Tempeh',
+      emoji: '🟫',
+      aliases: [],
+      servingG: 100,
+      measuresG: { cup: 166, slice: 25 },
+      ...fillSubgroups(estimateFromFood('tofu-firm')),
+      lactose: NO_MILK,
+      gos: citeMeasured('Natale 2025', 'tempeh', 0.0349),
+    },
+  ],
+};

@@ -1,0 +1,56 @@
+/**
+ * Cooked grams per dry gram, by the id of a food that is stored as cooked. Each is the ratio of the solids in
+ * the dry and the cooked row of USDA SR Legacy.
+ */
+export const COOKED_TO_DRY_WEIGHT_RATIOS: Record<string, number> = {
+  'rice-white-cooked': 2.8,
+  'rice-brown-cooked': 3,
+  'rice-noodles-cooked': 3.4,
+  'pasta-wheat-cooked': 2.4,
+  'pasta-wholemeal-cooked': 2.4,
+  'pasta-gluten-free-cooked': 2.1,
+  'noodles-wheat-cooked': 2.8,
+  'couscous-cooked': 3.3,
+  'bulgur-cooked': 4.1,
+  'barley-cooked': 2.9,
+  'quinoa-cooked': 3.1,
+  'buckwheat-cooked': 3.8,
+  'millet-cooked': 3.2,
+  'polenta-cooked': 5.7,
+  'black-beans': 2.6,
+  'black-eyed-peas': 2.9,
+  'white-beans': 2.4,
+  'kidney-beans-boiled': 2.7,
+  'pinto-beans': 2.4,
+  'chickpeas-boiled': 2.3,
+  'lentils-boiled': 3,
+  'split-peas': 3,
+  soybeans: 2.4,
+};
+
+/** The weight of one cup before cooking, from USDA SR Legacy. Rice noodles take the weight of spaghetti. */
+export const DRY_GRAMS_PER_CUP: Record<string, number> = {
+  'rice-white-cooked': 185,
+  'rice-brown-cooked': 185,
+  'rice-noodles-cooked': 91,
+  'pasta-wheat-cooked': 95,
+  'pasta-wholemeal-cooked': 95,
+  'pasta-gluten-free-cooked': 105,
+  'noodles-wheat-cooked': 38,
+  'couscous-cooked': 173,
+  'bulgur-cooked': 140,
+  'barley-cooked': 200,
+  'quinoa-cooked': 170,
+  'buckwheat-cooked': 164,
+  'millet-cooked': 200,
+  'polenta-cooked': 157,
+  'black-beans': 194,
+  'black-eyed-peas': 167,
+  'white-beans': 208,
+  'kidney-beans-boiled': 184,
+  'pinto-beans': 193,
+  'chickpeas-boiled': 200,
+  'lentils-boiled': 192,
+  'split-peas': 196,
+  soybeans: 186,
+};
