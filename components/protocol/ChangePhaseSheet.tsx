@@ -8,6 +8,7 @@ import {
   toCalendarDate,
   type CalendarDate,
 } from '../../domain/calendar';
+import { describeStartDateError } from '../../domain/protocol/descriptions';
 import { getTargetLabel, toSentenceNoun } from '../../domain/protocol/labels';
 import {
   getLatestStartDate,
@@ -61,7 +62,7 @@ function ChangePhaseForm({ protocol }: { protocol: Protocol }): ReactElement {
   );
   const [startedAt, setStartedAt] = useState(latestDate);
   const isChange = kind !== openPhase?.kind;
-  const isTooEarly = openPhase !== null && startedAt < openPhase.startedAt;
+  const dateError = describeStartDateError(startedAt, { previousPhase: openPhase, latestDate, today });
 
   async function confirmChange(): Promise<void> {
     if (!(await alerts.requestConfirmation(createConfirmation(protocol, kind, startedAt)))) return;
@@ -82,7 +83,7 @@ function ChangePhaseForm({ protocol }: { protocol: Protocol }): ReactElement {
       footer={
         <Button
           label={isChange ? `Start ${PHASE_LABELS[kind]}` : 'Choose another phase'}
-          isDisabled={!isChange || isTooEarly}
+          isDisabled={!isChange || dateError !== undefined}
           isLoading={isPending}
           onPress={confirmChange}
         />
@@ -107,11 +108,7 @@ function ChangePhaseForm({ protocol }: { protocol: Protocol }): ReactElement {
             value={parseCalendarDate(startedAt)}
             valueText={formatRelativeDate(startedAt, today)}
             maximumDate={parseCalendarDate(latestDate)}
-            error={
-              isTooEarly
-                ? `${PHASE_LABELS[openPhase.kind]} began on ${formatShortDate(openPhase.startedAt, today)}. Choose that day or later, or edit its start date.`
-                : undefined
-            }
+            error={dateError}
             onChange={(date) => setStartedAt(toCalendarDate(date))}
           />
         </ListCard>

@@ -1,17 +1,51 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button, ListCard, TallSheet, Text, useGoBack } from '../../design-system';
-import { formatCalendarDate, parseCalendarDate, toCalendarDate } from '../../domain/calendar';
-import { getLatestStartDate, PHASE_LABELS } from '../../domain/protocol/phase';
+import {
+  formatCalendarDate,
+  parseCalendarDate,
+  toCalendarDate,
+  type CalendarDate,
+} from '../../domain/calendar';
+import { describeStartDateError } from '../../domain/protocol/descriptions';
+import { getLatestStartDate, PHASE_LABELS, type Phase } from '../../domain/protocol/phase';
 import { useMovePhaseStart } from '../../hooks/protocol/usePhaseActions';
 import { useProtocolQuery } from '../../hooks/protocol/useProtocol';
 import { DateTimeRow } from '../shared/DateTimeRow';
 import { QueryView } from '../shared/QueryView';
 
+interface StartDateRowProps {
+  phase: Phase;
+  previousPhase: Phase | null;
+  today: CalendarDate;
+}
+
+function StartDateRow({ phase, previousPhase, today }: StartDateRowProps): ReactElement {
+  const { mutate: movePhaseStart } = useMovePhaseStart();
+  const [error, setError] = useState<string>();
+  const latestDate = phase.endedAt ?? getLatestStartDate(phase, today);
+
+  function changeStartDate(startedAt: CalendarDate): void {
+    const message = describeStartDateError(startedAt, { previousPhase, latestDate, today });
+    setError(message);
+    if (!message) movePhaseStart({ id: phase.id, startedAt });
+  }
+
+  return (
+    <DateTimeRow
+      label={PHASE_LABELS[phase.kind]}
+      mode="date"
+      value={parseCalendarDate(phase.startedAt)}
+      valueText={formatCalendarDate(phase.startedAt, 'd MMM yyyy')}
+      maximumDate={parseCalendarDate(latestDate)}
+      error={error}
+      onChange={(date) => changeStartDate(toCalendarDate(date))}
+    />
+  );
+}
+
 export function PhaseDatesSheet(): ReactElement {
   const goBack = useGoBack();
   const protocolQuery = useProtocolQuery();
-  const { mutate: movePhaseStart } = useMovePhaseStart();
-
   return (
     <TallSheet title="Start dates" footer={<Button label="Done" onPress={goBack} />}>
       <Text color="secondary">
@@ -21,21 +55,14 @@ export function PhaseDatesSheet(): ReactElement {
       <QueryView query={protocolQuery}>
         {({ phases, today }) => (
           <ListCard>
-            {phases.map((phase, index) => {
-              const previousPhase = phases[index - 1];
-              return (
-                <DateTimeRow
-                  key={phase.id}
-                  label={PHASE_LABELS[phase.kind]}
-                  mode="date"
-                  value={parseCalendarDate(phase.startedAt)}
-                  valueText={formatCalendarDate(phase.startedAt, 'd MMMM yyyy')}
-                  minimumDate={previousPhase && parseCalendarDate(previousPhase.startedAt)}
-                  maximumDate={parseCalendarDate(phase.endedAt ?? getLatestStartDate(phase, today))}
-                  onChange={(date) => movePhaseStart({ id: phase.id, startedAt: toCalendarDate(date) })}
-                />
-              );
-            })}
+            {phases.map((phase, index) => (
+              <StartDateRow
+                key={phase.id}
+                phase={phase}
+                previousPhase={phases[index - 1] ?? null}
+                today={today}
+              />
+            ))}
           </ListCard>
         )}
       </QueryView>

@@ -5,6 +5,7 @@ import { formatTime, getCalendarDate } from '../timestamp';
 import { MAX_ELIMINATION_WEEKS, MIN_ELIMINATION_WEEKS } from './elimination';
 import { formatDose, getTargetLabel, toSentenceNoun } from './labels';
 import { getActiveChallengeStep, type NextStep } from './next-step';
+import { PHASE_LABELS, type Phase } from './phase';
 import { getResultTime, type ChallengeProgress, type DayProgress, type Dose } from './progress';
 
 const MAX_NAMED_FOOD_COUNT = 3;
@@ -103,4 +104,21 @@ export function describeConfounders(
     isOutOfOrder && 'its time is before an earlier day’s dose',
   ].filter((reason) => reason !== false);
   return reasons.length > 0 ? `Hard to read: ${formatList(reasons)}.` : null;
+}
+
+interface StartDateBounds {
+  previousPhase: Phase | null;
+  latestDate: CalendarDate;
+  today: CalendarDate;
+}
+
+/** Returns undefined when a phase can start on `startedAt`. */
+export function describeStartDateError(
+  startedAt: CalendarDate,
+  { previousPhase, latestDate, today }: StartDateBounds,
+): string | undefined {
+  if (startedAt > latestDate) return `Choose ${formatShortDate(latestDate, today)} or earlier.`;
+  if (!previousPhase || startedAt >= previousPhase.startedAt) return undefined;
+  const dateText = formatShortDate(previousPhase.startedAt, today);
+  return `${PHASE_LABELS[previousPhase.kind]} began on ${dateText}. Choose that day or later, or edit its start date first.`;
 }

@@ -1,4 +1,18 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  type NotificationResponse,
+  type NotificationTriggerInput,
+} from 'expo-notifications';
 import type { Reminder, ReminderKind } from '../../domain/protocol/reminders';
 import type { ReminderServices } from './reminder-services';
 
@@ -6,37 +20,37 @@ const CHANNEL_ID = 'reminders';
 
 /** Android 13 shows the permission prompt only after a channel exists. iOS ignores this call. */
 async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Reminders',
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
   });
 }
 
-function toTriggerInput(trigger: Reminder['trigger']): Notifications.NotificationTriggerInput {
-  const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
+function toTriggerInput(trigger: Reminder['trigger']): NotificationTriggerInput {
+  const { DAILY, DATE } = SchedulableTriggerInputTypes;
   return trigger.type === 'daily'
     ? { type: DAILY, hour: trigger.hour, minute: trigger.minute, channelId: CHANNEL_ID }
     : { type: DATE, date: trigger.epochMs, channelId: CHANNEL_ID };
 }
 
 async function checkPermission(): Promise<boolean> {
-  const { granted } = await Notifications.getPermissionsAsync();
+  const { granted } = await getPermissionsAsync();
   return granted;
 }
 
 async function requestPermission(): Promise<boolean> {
   await createChannel();
-  const { granted } = await Notifications.requestPermissionsAsync({
+  const { granted } = await requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true },
   });
   return granted;
 }
 
 async function replaceReminders(reminders: readonly Reminder[]): Promise<void> {
-  await Notifications.cancelAllScheduledNotificationsAsync();
+  await cancelAllScheduledNotificationsAsync();
   if (reminders.length > 0) await createChannel();
   for (const { kind, title, body, trigger } of reminders) {
-    await Notifications.scheduleNotificationAsync({
+    await scheduleNotificationAsync({
       content: { title, body, sound: true, data: { kind } },
       trigger: toTriggerInput(trigger),
     });
@@ -44,19 +58,19 @@ async function replaceReminders(reminders: readonly Reminder[]): Promise<void> {
 }
 
 async function cancelAllReminders(): Promise<void> {
-  await Notifications.cancelAllScheduledNotificationsAsync();
-  await Notifications.dismissAllNotificationsAsync();
+  await cancelAllScheduledNotificationsAsync();
+  await dismissAllNotificationsAsync();
 }
 
 function subscribeToPresses(listener: (kind: ReminderKind) => void): () => void {
-  function handleResponse({ notification }: Notifications.NotificationResponse): void {
-    Notifications.clearLastNotificationResponse();
+  function handleResponse({ notification }: NotificationResponse): void {
+    clearLastNotificationResponse();
     listener(notification.request.content.data?.kind === 'dose' ? 'dose' : 'checkIn');
   }
 
-  const launchResponse = Notifications.getLastNotificationResponse();
+  const launchResponse = getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const subscription = addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
 }
 

@@ -1,5 +1,5 @@
 import { calculateProgress } from '../../domain/protocol/progress';
-import { mapSubgroups } from '../../domain/subgroups';
+import { buildFoodSnapshot, buildMeal, buildSymptom } from './factories';
 
 const START_MS = Date.UTC(2026, 5, 15, 8);
 
@@ -14,17 +14,7 @@ function getTimestampAtHour(hourCount) {
 
 /** `amountsG` is per 100 g. Omitted subgroups are 0. */
 export function createTestFood(id, amountsG) {
-  return {
-    id,
-    name: id,
-    emoji: '🍽️',
-    source: 'builtin',
-    refServingG: 100,
-    amountsG: { ...mapSubgroups(() => 0), ...amountsG },
-    cutoffGroup: 'other',
-    isNeverLow: false,
-    flags: [],
-  };
+  return buildFoodSnapshot({ id, name: id, amountsG });
 }
 
 export const MILK = createTestFood('milk', { lactose: 2 });
@@ -48,20 +38,8 @@ export function createTestPlan(id = 'challenge', overrides = {}) {
 }
 
 export function createTestMeal(id, { hour = 0, portionG = 100, food = MILK, challengeDayId = null } = {}) {
-  return {
-    id,
-    eatenAt: getTimestampAtHour(hour),
-    mealType: 'breakfast',
-    method: 'manual',
-    items: [{ id: challengeDayId ?? id, label: food?.name ?? 'Unmatched', portionG, food }],
-    notes: '',
-    photoPath: null,
-    sourceUrl: null,
-    challengeDayId,
-    queuedInput: null,
-    createdAt: START_MS,
-    updatedAt: START_MS,
-  };
+  const items = [{ id: challengeDayId ?? id, label: food?.name ?? 'Unmatched', portionG, food }];
+  return buildMeal(getDateAtHour(hour), items, { id, eatenAt: getTimestampAtHour(hour), challengeDayId });
 }
 
 /** By default the doses of the default plan are eaten as planned, 48 hours apart. */
@@ -76,7 +54,7 @@ export function createTestDose(dayNumber, overrides = {}) {
 
 export function createTestSymptom(hour, severity) {
   const occurredAt = getTimestampAtHour(hour);
-  return { id: `symptom-${hour}`, occurredAt, type: 'bloating', severity, stoolForm: null, notes: '' };
+  return buildSymptom(getDateAtHour(hour), severity, { id: `symptom-${hour}`, occurredAt });
 }
 
 /** Derives an active challenge of the default plan as of `hour`. */
