@@ -1,7 +1,7 @@
 import type { Subgroup } from '../../domain/subgroups';
 
 export type Table =
-  'AFCD 3' | 'BLS 4.0' | 'Ciqual 2025' | 'CoFID 2021' | 'Fineli 20' | 'USDA Foundation' | 'USDA SR Legacy';
+  'AFCD 3' | 'BLS 4.0' | 'Ciqual 2025' | 'CoFID 2021' | 'USDA Foundation' | 'USDA SR Legacy';
 
 /** The first author or publisher, and the year. docs/food-data.md has the full references. */
 type Paper =
@@ -12,7 +12,6 @@ type Paper =
   | 'Lee 2015'
   | 'Liljebo 2020'
   | 'Matias 2024'
-  | 'MEXT 2020'
   | 'Muir 2007'
   | 'Natale 2025'
   | 'Pejcz 2024'

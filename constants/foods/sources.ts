@@ -28,11 +28,6 @@ export const FOOD_DATA_SOURCES: FoodDataSource[] = [
     licence: 'CC BY 4.0 or Licence Ouverte 2.0',
   },
   {
-    name: 'Fineli 20',
-    attribution: 'National Institute for Health and Welfare (THL), Fineli.',
-    licence: 'CC BY 4.0',
-  },
-  {
     name: 'Australian Food Composition Database (AFCD 3)',
     attribution:
       'Food Standards Australia New Zealand, Australian Food Composition Database Release 3. ' +
@@ -56,7 +51,7 @@ export const FOOD_DATA_SOURCES: FoodDataSource[] = [
     attribution:
       'Chumpitazi 2018, Ferjančič 2024, Lee 2015, Liljebo 2020, Matias 2024, Muir 2007 and 2009, Natale 2025, ' +
       'Pejcz 2024, Prichard 2016, Siva 2019, Varney 2017, Whelan 2011, Yao 2014, the Indian Food Composition ' +
-      'Tables 2017, Japan’s MEXT tables 2020 and foodintolerances.org. Each food’s page names the source of ' +
+      'Tables 2017 and foodintolerances.org. Each food’s page names the source of ' +
       'every value.',
     licence: 'Cited facts',
   },

@@ -194,11 +194,7 @@ export const CONDIMENTS: FoodCategory = {
       servingG: 12,
       measuresG: { tablespoon: 17, cup: 275 },
       ...fillSubgroups(estimateFromFood('tempeh')),
-      fructose: estimateFromFood(
-        'soy-sauce',
-        1,
-        'both are fermented with koji, which releases glucose, so USDA’s 6 g of fructose with no glucose is not used',
-      ),
+      fructose: citeMeasured('USDA SR Legacy', '172442 Miso', { fructose: 6, glucose: 0 }),
       lactose: NO_MILK,
     },
     {

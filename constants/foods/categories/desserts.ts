@@ -119,9 +119,9 @@ export const DESSERTS: FoodCategory = {
       id: 'sorbet',
       name: 'Sorbet, lemon',
       emoji: '🍧',
-      aliases: ['ice lolly', 'popsicle', 'icy pole'],
+      aliases: [],
       servingG: 100,
-      measuresG: { scoop: 66, cup: 200, piece: 60 },
+      measuresG: { scoop: 66, cup: 200 },
       ingredientsG: { water: 58, sugar: 27, lemon: 15 },
     },
     {

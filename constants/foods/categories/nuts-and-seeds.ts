@@ -92,7 +92,7 @@ export const NUTS_AND_SEEDS: FoodCategory = {
       id: 'peanuts',
       name: 'Peanuts',
       emoji: '🥜',
-      aliases: ['groundnuts', 'salted peanuts', 'dry roasted peanuts', 'monkey nuts'],
+      aliases: ['groundnuts', 'salted peanuts', 'monkey nuts'],
       servingG: 30,
       measuresG: { piece: 0.9, cup: 146, handful: 30 },
       fructose: citeMeasured('BLS 4.0', 'H110600 Peanut roasted', { fructose: 0, glucose: 0 }),

@@ -137,7 +137,7 @@ export const ONION_FAMILY: FoodCategory = {
         1,
         'the lowest result for leek, as the bulb stores most of the fructans',
       ),
-      gos: estimateAmount(0, 'few vegetables other than peas and beans have a measurable amount'),
+      gos: estimateAmount(0, 'vegetables other than peas and beans have little or none'),
       sorbitol: estimateFromFood('leek'),
       mannitol: estimateFromFood('leek'),
     },

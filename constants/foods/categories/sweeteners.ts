@@ -29,6 +29,7 @@ export const SWEETENERS: FoodCategory = {
         'golden caster sugar',
         'simple syrup',
         'glucose syrup',
+        'light corn syrup',
       ],
       servingG: 8,
       measuresG: { teaspoon: 4.2, cup: 200, cube: 2.3 },
@@ -131,10 +132,11 @@ export const SWEETENERS: FoodCategory = {
     },
     {
       id: 'jam',
-      name: 'Jam, berry',
+      name: 'Jam, berry or citrus',
       emoji: '🍓',
       aliases: [
         'jam',
+        'berry jam',
         'strawberry jam',
         'raspberry jam',
         'blueberry jam',
