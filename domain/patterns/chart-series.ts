@@ -4,7 +4,7 @@ import { roundTo } from '../numbers';
 import { SUBGROUP_LABELS, type Subgroup } from '../subgroups';
 import { MAX_SEVERITY } from '../symptoms/symptom';
 import { calculateMean } from './averages';
-import { isComparable, type DiaryDay } from './diary-days';
+import { isComparable, type ReportDay } from './report-days';
 import { formatMeanSeverity } from './finding-text';
 import { classifyLoad } from './findings';
 
@@ -27,11 +27,11 @@ export interface ChartSeries {
   maximum: number;
 }
 
-function getChartSeverity(day: DiaryDay): number | null {
+function getChartSeverity(day: ReportDay): number | null {
   return day.maxSeverity ?? (isComparable(day) ? 0 : null);
 }
 
-export function createSeveritySeries(days: readonly DiaryDay[]): ChartSeries {
+export function createSeveritySeries(days: readonly ReportDay[]): ChartSeries {
   const values = days.map(getChartSeverity);
   const severities = values.filter((value) => value !== null);
   const summary =
@@ -51,7 +51,11 @@ export function createSeveritySeries(days: readonly DiaryDay[]): ChartSeries {
 /** One large meal can be 20 times the limit, so the axis stops at a multiple that keeps the limit readable. */
 const MAX_AXIS_LIMIT_MULTIPLE = 4;
 
-export function createLoadSeries(days: readonly DiaryDay[], subgroup: Subgroup, limitG: number): ChartSeries {
+export function createLoadSeries(
+  days: readonly ReportDay[],
+  subgroup: Subgroup,
+  limitG: number,
+): ChartSeries {
   const mealDays = days.filter(({ meals }) => meals.length > 0);
   const highestG = Math.max(0, ...mealDays.map(({ loadG }) => loadG[subgroup]));
   const aboveCount = mealDays.filter((day) => classifyLoad(day, subgroup, limitG)).length;
@@ -76,12 +80,12 @@ function getOverlayValue(health: HealthDay | null, type: OverlayType): number | 
   return health?.[HEALTH_FIELDS[type]] ?? null;
 }
 
-export function listAvailableOverlays(days: readonly DiaryDay[]): OverlayType[] {
+export function listAvailableOverlays(days: readonly ReportDay[]): OverlayType[] {
   return OVERLAY_TYPES.filter((type) => days.some(({ health }) => getOverlayValue(health, type) !== null));
 }
 
 /** `type` must be one of `listAvailableOverlays(days)`. */
-export function createOverlaySeries(days: readonly DiaryDay[], type: OverlayType): ChartSeries {
+export function createOverlaySeries(days: readonly ReportDay[], type: OverlayType): ChartSeries {
   const { unit, axisStep } = OVERLAY_UNITS[type];
   const values = days.map(({ health }) => getOverlayValue(health, type));
   const knownValues = values.filter((value) => value !== null);
@@ -99,7 +103,7 @@ export function createOverlaySeries(days: readonly DiaryDay[], type: OverlayType
   };
 }
 
-export function describeDayLoad(day: DiaryDay, subgroup: Subgroup): string {
+export function describeDayLoad(day: ReportDay, subgroup: Subgroup): string {
   if (day.meals.length === 0) return 'No meals';
   const load = `${SUBGROUP_LABELS[subgroup]} ${formatAmount(day.loadG[subgroup])} g`;
   return day.uncountedItemCount > 0
@@ -107,14 +111,14 @@ export function describeDayLoad(day: DiaryDay, subgroup: Subgroup): string {
     : load;
 }
 
-export function describeDaySeverity({ meals, maxSeverity, isWindowOpen }: DiaryDay): string {
+export function describeDaySeverity({ meals, maxSeverity, isWindowOpen }: ReportDay): string {
   if (maxSeverity === null) return isWindowOpen ? 'No symptom so far' : 'No symptom logged';
   if (meals.length === 0) return `Worst ${maxSeverity}`;
   return `Worst ${maxSeverity} ${isWindowOpen ? 'so far' : 'within 24 h'}`;
 }
 
 /** Returns null when the day has no value of `type`. */
-export function describeDayOverlay({ health }: DiaryDay, type: OverlayType): string | null {
+export function describeDayOverlay({ health }: ReportDay, type: OverlayType): string | null {
   const value = getOverlayValue(health, type);
   return value === null ? null : `${HEALTH_TYPE_LABELS[type]} ${formatOverlayValue(type, value)}`;
 }

@@ -1,15 +1,15 @@
 import { listContributions, type Contribution } from '../meals/load';
 import type { Phase } from '../protocol/phase';
 import { createDayGroup, type DayGroup } from './comparison';
-import { isComparable, type DiaryDay } from './diary-days';
+import { isComparable, type ReportDay } from './report-days';
 import { groupDaysByPhase, type Finding, type PatternReport } from './report';
 
 const MAX_CONTRIBUTION_COUNT = 5;
 
 export interface FindingDetails {
   /** Newest first. */
-  exposedDays: DiaryDay[];
-  unexposedDays: DiaryDay[];
+  exposedDays: ReportDay[];
+  unexposedDays: ReportDay[];
   /** The phases that have days in both groups. */
   phaseComparisons: { phase: Phase; exposed: DayGroup; unexposed: DayGroup }[];
   /** The largest sources of the subgroup on exposed days. Empty for a finding that is not about a subgroup. */
@@ -19,7 +19,7 @@ export interface FindingDetails {
 }
 
 export function getFindingDetails({ days, phases }: PatternReport, finding: Finding): FindingDetails {
-  const selectDays = ({ dates }: DayGroup): DiaryDay[] =>
+  const selectDays = ({ dates }: DayGroup): ReportDay[] =>
     days.filter(({ date }) => dates.includes(date)).reverse();
   const exposedDays = selectDays(finding.exposed);
   const unexposedDays = selectDays(finding.unexposed);

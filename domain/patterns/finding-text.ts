@@ -125,3 +125,18 @@ export function describeUncomparedSubgroups(uncomparedSubgroups: readonly Uncomp
     return names.length > 0 ? [createSentence(formatList(names))] : [];
   });
 }
+
+export function explainEvidence(finding: Finding): string {
+  const isSignificant = finding.evidence === 'significant';
+  if ('phaseKind' in finding) {
+    return isSignificant
+      ? 'This is a larger change than runs of good and bad days usually give. Other things may have changed at the same time.'
+      : 'Runs of good and bad days can give a change like this by chance. That does not rule a real change out.';
+  }
+  const verdict = isSignificant
+    ? 'Within each phase, this is a larger difference than chance usually gives. It does not show a cause.'
+    : 'Allowing for phases and runs of similar days, this could be chance. That does not rule a link out.';
+  return 'subgroup' in finding
+    ? `${verdict} A challenge is the way to check before you change what you eat.`
+    : verdict;
+}

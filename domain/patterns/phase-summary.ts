@@ -1,7 +1,7 @@
 import type { Phase } from '../protocol/phase';
 import { getMaxSeverity, SYMPTOM_TYPES, type Symptom, type SymptomType } from '../symptoms/symptom';
 import { calculateMean } from './averages';
-import { hasEntries, type DiaryDay } from './diary-days';
+import { hasEntries, type ReportDay } from './report-days';
 import { groupDaysByPhase, type PatternReport } from './report';
 
 /** Stool form is ordinal, so it is reported as counts by band and never as a mean. */
@@ -25,7 +25,7 @@ export interface PhaseSummary {
   stoolCounts: number[];
 }
 
-function summarizePhase(phase: Phase, loggedDays: readonly DiaryDay[]): PhaseSummary {
+function summarizePhase(phase: Phase, loggedDays: readonly ReportDay[]): PhaseSummary {
   const severities = loggedDays.map(({ symptoms }) => getMaxSeverity(symptoms) ?? 0);
   const stoolForms = loggedDays.flatMap(({ symptoms }) =>
     symptoms.flatMap(({ stoolForm }) => stoolForm ?? []),

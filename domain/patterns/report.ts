@@ -3,11 +3,12 @@ import type { Phase } from '../protocol/phase';
 import { SUBGROUPS, type Subgroup, type SubgroupTotals } from '../subgroups';
 import { compareByStrength, MIN_GROUP_DAY_COUNT } from './comparison';
 import { findContextPatterns, type ContextFinding } from './context-findings';
-import { hasEntries, isComparable, listDiaryDays, type DiaryDay, type DiaryRecords } from './diary-days';
+import { hasEntries, isComparable, listReportDays, type ReportDay, type DiaryRecords } from './report-days';
 import { classifyLoad, findPatterns, type SubgroupFinding } from './findings';
 
 export const RANGE_DAY_COUNTS = [14, 30, 90] as const;
 export type RangeDayCount = (typeof RANGE_DAY_COUNTS)[number];
+export const DEFAULT_RANGE_DAY_COUNT: RangeDayCount = 30;
 
 export const MIN_LOGGED_DAY_COUNT = 7;
 
@@ -21,7 +22,7 @@ export interface UncomparedSubgroup {
 export interface PatternReport {
   range: DateRange;
   /** One for each date of `range`. */
-  days: DiaryDay[];
+  days: ReportDay[];
   phases: readonly Phase[];
   limitsG: SubgroupTotals;
   loggedDayCount: number;
@@ -41,7 +42,7 @@ export function getFindingId(finding: Finding): string {
 }
 
 function getUncomparedReason(
-  days: readonly DiaryDay[],
+  days: readonly ReportDay[],
   subgroup: Subgroup,
   limitG: number,
 ): UncomparedSubgroup['reason'] {
@@ -58,7 +59,7 @@ export function createPatternReport(
   limitsG: SubgroupTotals,
   now: Date,
 ): PatternReport {
-  const days = listDiaryDays(records, now);
+  const days = listReportDays(records, now);
   const loggedDayCount = days.filter(hasEntries).length;
   const comparableDays = loggedDayCount < MIN_LOGGED_DAY_COUNT ? [] : days.filter(isComparable);
   const subgroupFindings = findPatterns(comparableDays, limitsG);
@@ -83,9 +84,9 @@ export function createPatternReport(
 
 /** Returns the phases that cover the report's days, oldest first, each with its days. */
 export function groupDaysByPhase(
-  days: readonly DiaryDay[],
+  days: readonly ReportDay[],
   phases: readonly Phase[],
-): { phase: Phase; days: DiaryDay[] }[] {
+): { phase: Phase; days: ReportDay[] }[] {
   return phases
     .map((phase) => ({ phase, days: days.filter(({ phaseId }) => phaseId === phase.id) }))
     .filter((group) => group.days.length > 0);

@@ -8,7 +8,7 @@ import { getCalendarDate, type Timestamp } from '../timestamp';
 import type { ContextDay } from './context-findings';
 import type { PatternDay } from './findings';
 
-export interface DiaryDay extends PatternDay, ContextDay {
+export interface ReportDay extends PatternDay, ContextDay {
   meals: Meal[];
   /** The symptoms that occurred on this date, which can differ from those attributed to its meals. */
   symptoms: Symptom[];
@@ -50,7 +50,7 @@ function listAttributedSymptoms(meals: readonly Meal[], symptoms: readonly Sympt
  * Returns one day for each date of the range. `maxSeverity` covers the 24 hours after any of the day's meals, or
  * the date itself when it has no meal.
  */
-export function listDiaryDays(records: DiaryRecords, now: Date): DiaryDay[] {
+export function listReportDays(records: DiaryRecords, now: Date): ReportDay[] {
   const mealsByDate = groupByDate(records.meals, ({ eatenAt }) => eatenAt);
   const symptomsByDate = groupByDate(records.symptoms, ({ occurredAt }) => occurredAt);
   const healthByDate = new Map(records.healthDays.map((day) => [day.date, day]));
@@ -77,10 +77,10 @@ export function listDiaryDays(records: DiaryRecords, now: Date): DiaryDay[] {
   });
 }
 
-export function hasEntries({ meals, symptoms }: DiaryDay): boolean {
+export function hasEntries({ meals, symptoms }: ReportDay): boolean {
   return meals.length > 0 || symptoms.length > 0;
 }
 
-export function isComparable({ meals, isWindowOpen }: DiaryDay): boolean {
+export function isComparable({ meals, isWindowOpen }: ReportDay): boolean {
   return meals.length > 0 && !isWindowOpen;
 }

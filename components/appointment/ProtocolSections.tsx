@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { Badge, Column, ListCard, Row, Section, spacing, Text } from '../../design-system';
+import { formatShortDate, toCalendarDate } from '../../domain/calendar';
+import { formatPortion } from '../../domain/format';
+import { formatToleratedDose, getSubgroupTitle, getTargetLabel } from '../../domain/protocol/labels';
+import type { ChallengeProgress, DayProgress } from '../../domain/protocol/progress';
+import type { ToleranceNote } from '../../domain/protocol/tolerance-note';
+import { useProtocolQuery } from '../../hooks/protocol/useProtocol';
+import { useToleranceNotesQuery } from '../../hooks/protocol/useToleranceNotes';
+import { useToday } from '../../providers/NowProvider';
+import { getChallengeBadge } from '../protocol/badges';
+import { QueryView } from '../shared/QueryView';
+import { EmptyCard } from './EmptyCard';
+
+const rowStyle = { paddingVertical: spacing.md };
+
+/** Returns no text for a day whose dose was not eaten. */
+function describeDose({ dose, result }: DayProgress): string[] {
+  if (!dose) return [];
+  const severity = result === 'pending' ? 'pending' : (dose.maxSeverity ?? 'none');
+  return [`${formatPortion(dose.eatenG)} (${severity})`];
+}
+
+function ChallengeRow({ challenge }: { challenge: ChallengeProgress }): ReactElement {
+  const today = useToday();
+  const { startedAt, days, notes } = challenge;
+  const doses = days.flatMap(describeDose).join(', ') || 'no dose logged';
+  return (
+    <Column accessible gap="xxs" style={rowStyle}>
+      <Row gap="sm">
+        <Text variant="bodyStrong" style={{ flex: 1 }}>
+          {getTargetLabel(challenge)}
+        </Text>
+        <Badge {...getChallengeBadge(challenge)} />
+      </Row>
+      <Text variant="caption">{formatToleratedDose(challenge)}</Text>
+      <Text variant="caption" color="secondary">
+        {startedAt && `${formatShortDate(startedAt, today)}: `}
+        {doses}
+        {notes && `\n${notes}`}
+      </Text>
+    </Column>
+  );
+}
+
+function ChallengeResults({ challenges }: { challenges: readonly ChallengeProgress[] }): ReactElement {
+  const startedChallenges = challenges.filter(({ status }) => status !== 'planned');
+  if (startedChallenges.length === 0) return <EmptyCard message="None started yet." />;
+  return (
+    <>
+      <ListCard>
+        {startedChallenges.map((challenge) => (
+          <ChallengeRow key={challenge.id} challenge={challenge} />
+        ))}
+      </ListCard>
+      <Text variant="caption" color="secondary">
+        Each dose is followed by the worst severity logged within 24 hours.
+      </Text>
+    </>
+  );
+}
+
+function NoteList({ notes }: { notes: readonly ToleranceNote[] }): ReactElement {
+  const today = useToday();
+  if (notes.length === 0) return <EmptyCard message="None written yet." />;
+  return (
+    <ListCard>
+      {notes.map(({ id, subgroup, text, createdAt }) => (
+        <Column key={id} accessible gap="xxs" style={rowStyle}>
+          <Text variant="captionStrong" color="secondary">
+            {subgroup && `${getSubgroupTitle(subgroup)} · `}
+            {formatShortDate(toCalendarDate(new Date(createdAt)), today)}
+          </Text>
+          <Text variant="caption">{text}</Text>
+        </Column>
+      ))}
+    </ListCard>
+  );
+}
+
+export function ChallengesSection(): ReactElement {
+  const protocolQuery = useProtocolQuery();
+  return (
+    <Section title="All challenges">
+      <QueryView query={protocolQuery}>
+        {({ challenges }) => <ChallengeResults challenges={challenges} />}
+      </QueryView>
+    </Section>
+  );
+}
+
+export function NotesSection(): ReactElement {
+  const notesQuery = useToleranceNotesQuery();
+  return (
+    <Section title="Tolerance notes">
+      <QueryView query={notesQuery}>{(notes) => <NoteList notes={notes} />}</QueryView>
+    </Section>
+  );
+}
