@@ -1,68 +1,71 @@
-import type { SubgroupAmounts } from '../../domain/subgroups';
+import type { SubgroupTotals } from '../../domain/subgroups';
+import { LOW_LACTOSE_CHEESES } from './signals';
+
+// Patterns are tested against an ingredient's name without its descriptors, such as "organic".
 
 /** An ingredient that manufacturers use but nobody eats alone, so that the catalogue lacks it. */
-export interface IndustrialIngredient {
-  /** Tested against the whole name, without its descriptors. */
+interface IndustrialIngredient {
   pattern: RegExp;
-  /** Grams per 100 g. An omitted subgroup is 0, and null is unknown. */
-  amountsG: Partial<SubgroupAmounts>;
+  /** Grams per 100 g. An omitted subgroup is 0. */
+  amountsG: Partial<SubgroupTotals>;
 }
 
-const MILK_GRADES = '(?:(?:skimmed|semi|nonfat|fat|cow|partially|partly|sweet|cream|powder|dried|dry) )*';
-
 export const INDUSTRIAL_INGREDIENTS: IndustrialIngredient[] = [
-  // Pure substances, and syrups at their usual 70% solids.
-  { pattern: /^(?:crystalline )?fructose$|^fruit sugar$/, amountsG: { fructose: 100 } },
+  // Pure substances, and their syrups at the usual 70% solids.
+  { pattern: /^(?:(?:crystalline )?fructose|fruit sugar)$/, amountsG: { fructose: 100 } },
   { pattern: /^fructose syrup$/, amountsG: { fructose: 70 } },
-  { pattern: /^(?:lactose|milk sugar)$/, amountsG: { lactose: 100 } },
+  { pattern: /^(?:lactose|milk sugar)(?: powder)?$/, amountsG: { lactose: 100 } },
   { pattern: /^(?:sorbitol syrup|e420ii)$/, amountsG: { sorbitol: 70 } },
   { pattern: /^(?:sorbitol|e420i?|sorbitol e420)$/, amountsG: { sorbitol: 100 } },
   { pattern: /^(?:mannitol|e421|mannitol e421)$/, amountsG: { mannitol: 100 } },
-  {
-    pattern: /^(?:(?:isomalt|maltitol|xylitol|lactitol|e953|e965i{0,2}|e966|e967|syrup)(?: |$))+(?<!^syrup)$/,
-    amountsG: {},
-  },
-  {
-    pattern:
-      /^(?:(?:chicory|agave) )?(?:root )?(?:inulin|oligofructose|fructo ?oligosaccharide|fos)(?: fib(?:re|er))?$|^chicory (?:root )?(?:fib(?:re|er)|extract)$/,
-    amountsG: { fructan: 90 },
-  },
-  // The grade is never stated, and ranges from 5% to 90% fructose.
-  {
-    pattern: /^(?:high fructose corn|glucose fructose|fructose glucose) syrup$|^(?:hfcs?|isoglucose)$/,
-    amountsG: { fructose: null },
-  },
-  // Invert syrups have equal fructose and glucose: CoFID 2021 17-065, BLS 4.0 S124000.
+  // These polyols have no subgroup. Their flag is what rules out the rating low.
+  { pattern: /^(?:isomalt|maltitol|xylitol|lactitol|e953|e965i{0,2}|e966|e967)(?: syrup)?$/, amountsG: {} },
+  // Invert syrup has no more fructose than glucose: BLS 4.0 S124000.
   { pattern: /^(?:partially )?invert(?:ed)? (?:cane )?(?:sugar|sugar syrup|syrup)$/, amountsG: {} },
-  // BLS 4.0 M884000, M882000, M886000 and M887000.
-  {
-    pattern: new RegExp(
-      `^(?=.*(?:skimmed|nonfat))(?=.*(?:powder|dried|dry|solid))${MILK_GRADES}milk(?: powder| solid)?(?: nonfat)?$`,
-    ),
-    amountsG: { lactose: 50.5 },
-  },
-  {
-    pattern: new RegExp(`^(?=.*(?:powder|dried|dry|solid))${MILK_GRADES}milk(?: powder| solid)?$`),
-    amountsG: { lactose: 35.1 },
-  },
+  // BLS 4.0 M886000 and M887000.
   { pattern: /^(?:(?:dried|powder) buttermilk|buttermilk powder)$/, amountsG: { lactose: 42.1 } },
   {
     pattern: /^(?:(?:sweet|dried|powder|milk|demineralised) )*whey(?: powder| solid| permeate)*$/,
     amountsG: { lactose: 72.8 },
   },
-  // The lactose depends on a grade that labels do not state.
-  { pattern: /^(?:milk|whey) protein(?: concentrate)?(?: powder)?$/, amountsG: { lactose: null } },
-  // Dry pulses and their flours: the midpoints of published values, which range from 0.7 to 4.1.
-  {
-    pattern:
-      /^(?:(?:red|green|yellow) )?(?:lentil|chickpea|gram|pea|split pea) flour$|^(?:(?:yellow|green) )?split pea$/,
-    amountsG: { gos: 2.4, fructan: null },
-  },
-  { pattern: /^(?:defatted )?soy(?:bean)? flour$/, amountsG: { gos: 3.9, fructan: null } },
-  { pattern: /^soy ?bean$/, amountsG: { gos: 2.7, fructan: null } },
-  // Malted or extracted grain keeps an unmeasured part of its fructans.
-  { pattern: /^(?:barley malt|malted barley|malt)(?: extract| syrup| flour)?$/, amountsG: { fructan: null } },
 ];
 
-/** Label wording, and the catalogue food that it stands for. */
-export const CATALOG_SYNONYMS: { pattern: RegExp; label: string }[] = [];
+/** Label wording that is rewritten, in order, before it is matched to the catalogue. */
+export const CATALOG_SYNONYMS: [pattern: RegExp, replacement: string][] = [
+  [/^(?:glucose fructose|fructose glucose) syrup$|^(?:hfcs?|isoglucose)$/, 'high fructose corn syrup'],
+  [
+    /^(?:chicory |agave )?(?:root )?(?:inulin|oligofructose|fructo ?oligosaccharide|fos)(?: fib(?:re|er))?$/,
+    'inulin',
+  ],
+  [/^chicory (?:root )?(?:fib(?:re|er)|extract)$/, 'inulin'],
+  [
+    /^(?=.*\b(?:powder|dried|dry|solid)\b)(?:(?:skimmed|semi|nonfat|cow|cream|full|dried|dry|powdered) )*milk(?: (?:skimmed|powder|dried|solid|nonfat))*$/,
+    'milk powder',
+  ],
+  [/^(?:maize|popping corn|(?:corn|maize) (?:grit|semolina))$/, 'cornmeal'],
+  [/^(?:milk|whey) protein(?: concentrate)?$/, 'whey protein powder'],
+  [/^(?:durum |malted )*(?:wheat|spelt)(?: semolina| flour| flake)?$|^(?:durum )?semolina$/, 'wheat flour'],
+  [
+    /^(?:barley )?malt(?:ed barley)?(?: extract| syrup| flour)?$|^barley(?: flour| flake)?(?: malted)?$/,
+    'dried pearl barley',
+  ],
+  [/^soy ?(?:bean|flour)$/, 'dried soy bean'],
+  [/^(?:yellow |green )?split pea$/, 'dried split pea'],
+  [/^gram flour$/, 'chickpea flour'],
+  [
+    /^(?:lean |defatted )?(?:cocoa|cacao)(?: defatted| powder| mass| paste| liquor| solid| nib| bean)*$/,
+    'cocoa powder',
+  ],
+  [/^(?:chocolate liquor|unsweetened chocolate)$/, 'cocoa powder'],
+  [/\b(?:modena balsamic vinegar|balsamic vinegar modena)\b/, 'balsamic vinegar'],
+  [/^milk fermented\b.*\bculture$/, 'kefir'],
+  [/^ricotta (?:whey )?cheese$/, 'ricotta'],
+  [/\bgrape must\b/, 'grape juice'],
+  [/^(?:yellow |brown |black )?mustard (?:seed|flour|powder|bran)$/, 'mustard'],
+  [
+    new RegExp(
+      `^(?:(?:mature|mild|vintage|buffalo|white) )*(${LOW_LACTOSE_CHEESES})(?: hard| soft)?(?: cheese)?$`,
+    ),
+    '$1',
+  ],
+];

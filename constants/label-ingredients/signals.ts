@@ -26,7 +26,7 @@ const CONCENTRATED_FRUITS = `fruit|grape|date|mango|pineapple|orange|melon|water
 const ALLIUMS = 'onion|garlic|shallot|leek';
 const GRAINS = 'wheat|barley|rye';
 const PLANT_BASES =
-  'almond|cashew|coconut|cocoa|cacao|hazelnut|hemp|macadamia|nut|oat|pea|peanut|pistachio|quinoa|rice|' +
+  'almond|cashew|coconut|cocoa|cacao|hazelnut|hemp|macadamia|nut|tigernut|oat|pea|peanut|pistachio|quinoa|rice|' +
   'seed|shea|soy|soybean|walnut|plant|plant based|vegan|non dairy';
 const AVOIDED_FOODS = `${ALLIUMS}|${GRAINS}|gluten|milk|dairy|lactose|soy|fructose|honey|sorbitol`;
 const DAIRY_FORMS = 'milk|cream|yogurt|kefir|cream cheese|soft cheese|custard|ice cream';
@@ -54,7 +54,7 @@ export const SIGNALS: Signal[] = [
     isPositional: true,
     pattern: matchWords([
       `${GRAINS}|wholewheat|wheatflour|wheatgerm|wheatbran|wheatmeal`,
-      'spelt|durum|semolina|couscous|bulgh?ur|bulgar|freekeh|farro|emmer|einkorn|kamut|khorasan|triticale',
+      'spelt|durum|semolina|cous ?cous|atta|maida|bulgh?ur|bulgar|freekeh|farro|emmer|einkorn|kamut|khorasan|triticale',
       '(?:enriched|graham) (?:bleached |unbleached )?flour',
     ]),
   },
@@ -64,13 +64,13 @@ export const SIGNALS: Signal[] = [
       'gos|galacto ?oligo ?saccharide|oligo ?galactose|raffinose',
       'chick ?pea|garbanzo|gram flour|besan|hummus|lentil|dh?al|bean|split (?:yellow |green )?pea',
       '(?:marrowfat|black eyed?|yellow|pigeon) pea|pea flour|cowpea|lupine?|cannellini|borlotti|haricot',
-      'soy|soybean|soyabean|soymilk|cashew|pistachio',
+      'soy|soybean|soyabean|soymilk|mungbean|flageolet|cashew|cashewnut|pistachio',
     ]),
   },
   {
     subgroup: 'lactose',
     pattern: matchWords([
-      'lactose|milk|buttermilk|whey|yogurt|kefir|cream|creme fraiche|custard|dairy (?:product )?solid',
+      'lactose|milk|(?:butter|goat|hay|skim)milk|whey|yogurt|yogourt|dulce de leche|kefir|cream|creme fraiche|custard|dairy (?:product )?solid',
       'ricotta|mascarpone|quark|skyr|fromage (?:frai|blanc)|(?:cottage|curd|fresh|processed|soft) cheese',
     ]),
   },
@@ -114,8 +114,10 @@ export const EXEMPT_PHRASE_PATTERNS: RegExp[] = [
       `(?:${ALLIUMS})(?: and \\w+)? (?:infused|flavoured) (?:\\w+ ){0,4}oil`,
       `oil infused with (?:\\w+ )?(?:${ALLIUMS})|infused (?:${ALLIUMS})(?: \\w+)? oil`,
       '(?:spring onion|green onion|scallion|leek) (?:green )?(?:top|green|leaf|part)',
-      'green (?:top|part|leaf) of (?:the )?(?:spring onion|scallion|leek)|garlic chive|onion seed',
-      `(?:${GRAINS}|soy|soybean|soyabean|soy bean|${ALLIUMS}|apricot|peach|plum)(?: germ| kernel| seed)? oil`,
+      'green (?:top|part|leaf) (?:only |of |the )*(?:spring onion|green onion|scallion|leek)',
+      'garlic chive|onion seed|soy(?:bean)? (?:and )?or (?:\\w+ ){1,4}oil',
+      `(?:${GRAINS}|soy|soybean|soyabean|soy bean|${ALLIUMS}|apricot|peach|plum|cashew|pistachio)(?: germ| kernel| seed| nut)? (?:oil|shortening)`,
+      `(?:wheat|soy|soybean) (?:and|or) \\w+ (?:lecithin|shortening|dextrose|starch)`,
       `(?:${GRAINS}|bean|lentil|chickpea) (?:starch|maltodextrin|dextrin|dextrose|glucose|gluten|grass|fib(?:re|er))`,
       `(?:starch|maltodextrin|dextrose|glucose syrup|glucose) (?:derived )?(?:from|of) (?:${GRAINS})`,
       'wheat protein|buck wheat|(?:corn|maize|rice) (?:semolina|couscous)|barley (?:malt )?vinegar',
@@ -123,7 +125,7 @@ export const EXEMPT_PHRASE_PATTERNS: RegExp[] = [
       '(?:cocoa|cacao|coffee|espresso|vanilla|tonka|green|french|string|runner|locust|carob|jelly) bean',
       '(?:mung |soy )?bean sprout|bean gum',
       'whey protein isolate|milk protein isolate|milk (?:fat|thistle|acid|culture|mineral|calcium)',
-      'cream of (?:tartar|coconut|rice)|(?:sweet )?cream butter',
+      '(?:yogurt|kefir|skyr) (?:culture|ferment)|cream of (?:tartar|coconut|rice)|(?:sweet )?cream butter',
       '(?:apple cider|apple|plum) vinegar|apple pectin|(?:cherry|plum) (?:\\w+ )?(?:tomato|pepper)|prickly pear',
       'acerola cherry|pine apple|honey dew|chicory leaf',
       '(?:lemon|lime)(?: juice)? concentrate|concentrated (?:lemon|lime)',
@@ -131,7 +133,7 @@ export const EXEMPT_PHRASE_PATTERNS: RegExp[] = [
         'chocolate|cinnamon|citrus|cocoa|coconut|coffee|cola|fruit|ginger|hazelnut|honey|lemon|lime|mango|' +
         'maple|mint|orange|peach|pear|peppermint|pineapple|raspberry|rum|smoke|strawberry|toffee) ' +
         '(?:natural )?(?:flavour|flavou?ring|aroma)',
-      'flavour enhancer|all spice|mixed spice',
+      'flavour enhancer|all spice|mixed spice|spice (?:and herb )?extract',
     ],
     'g',
   ),
@@ -152,7 +154,7 @@ export const LOW_LACTOSE_CHEESES =
 
 export interface CompoundException {
   pattern: RegExp;
-  /** Signals of these subgroups are ignored in the ingredient and in its sub-ingredients. */
+  /** Signals of these subgroups are ignored in the sub-ingredients. Lactose is ignored in the name too. */
   subgroups: FlagSubgroup[];
   /** Onion and garlic among the sub-ingredients are ignored too. */
   includesNeverLow?: true;
@@ -161,6 +163,11 @@ export interface CompoundException {
 export const LACTOSE_FREE_EXCEPTION: CompoundException = {
   pattern: LACTOSE_FREE_PATTERN,
   subgroups: ['lactose'],
+};
+
+export const SOY_SAUCE_EXCEPTION: CompoundException = {
+  pattern: /\b(?:soy sauce(?: powder)?|tamari|shoyu)$/,
+  subgroups: ['gos', 'fructan'],
 };
 
 /** Foods that are low although their own ingredients are not. The name must end with the food. */
@@ -177,7 +184,8 @@ export const COMPOUND_EXCEPTIONS: CompoundException[] = [
     subgroups: ['lactose'],
   },
   { pattern: /\b(?:butterfat|butter ?oil|ghee|milk ?fat|whey protein isolate)$/, subgroups: ['lactose'] },
-  { pattern: /\b(?:soy sauce(?: powder)?|tamari|shoyu)$/, subgroups: ['gos', 'fructan'] },
+  { pattern: /\b(?:oil|fat|shortening|starch|lecithin)$/, subgroups: ['gos', 'fructan'] },
+  SOY_SAUCE_EXCEPTION,
   {
     pattern: /^(?:(?:tomato )?ketchup|worcester(?:shire)? sauce)$/,
     subgroups: ['fructan', 'uncertain'],

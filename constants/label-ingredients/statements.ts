@@ -18,7 +18,8 @@ export const ADVISORY_PATTERN = new RegExp(
     'excessive consumption',
     'keep (?:refrigerated|frozen|chilled)',
     'store in',
-    '(?:prepared|made) with \\d+ ?g',
+    '(?:typical|average|mineral) (?:analysis|composition|values)',
+    '(?:prepared|made) with \\d',
     'peut contenir|kann spuren|puede contener|pu[oò] contenere|kan sporen',
   ]
     .map((alternative) => `\\b(?:${alternative})`)
@@ -35,7 +36,7 @@ export const LIST_HEADING_PATTERN = /\bingr[eé]dients?\s*(?::|\.{3}|…)/i;
 
 /** "Contains 2% or less of", which caps the share of every later ingredient. */
 export const MINOR_INGREDIENTS_PATTERN =
-  /(?:and )?(?:contains? )?(?:(?:less than|not more than) ([\d.]+) ?%|([\d.]+) ?% or less)(?: of)?(?: each)?(?: of)?(?: the following)?/i;
+  /(?:and )?(?:contains? )?(?:(?:less than|not more than) ([\d.]{1,4}) ?%|([\d.]{1,4}) ?% or less)(?: of)?(?: each)?(?: of)?(?: the following)?/i;
 
 /** Allergens as a label names them in a note, such as "(milk)" or "Contains wheat and soya". */
 export const ALLERGEN_WORDS = `

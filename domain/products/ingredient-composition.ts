@@ -6,7 +6,12 @@ import { matchFood, type FoodIndex } from '../foods/search';
 import { createTermSet } from '../foods/terms';
 import { mapSubgroups, type SubgroupAmounts } from '../subgroups';
 import { listSignals } from './ingredient-flags';
-import { findFodmapFreeKind, listSignificantTerms } from './ingredient-vocabulary';
+import {
+  CONJUNCTION_PATTERN,
+  findFodmapFreeKind,
+  isDescriptorName,
+  listSignificantTerms,
+} from './ingredient-vocabulary';
 
 export interface IngredientComposition {
   amountsPer100G: SubgroupAmounts;
@@ -17,15 +22,21 @@ export interface IngredientComposition {
 
 /** Typical values: the catalogue has no water content. */
 const SOLIDS_FRACTIONS = { fresh: 0.13, cooked: 0.35, concentrated: 0.6, dried: 0.9 };
+const MAX_FLAVOURING_TERM_COUNT = 2;
 const DRIED_TERMS = createTermSet(FORM_WORDS.dried);
 const CONCENTRATED_TERMS = createTermSet(FORM_WORDS.concentrated);
 const FORM_TERMS = createTermSet(Object.values(FORM_WORDS).join(' '));
-const CONJUNCTION_PATTERN = / (?:and or|and|or|with|in) /;
 
+/** Returns 1 for a food that is already dry or whose water content cannot be told, so that it is never scaled. */
 function getSolidsFraction({ name, category, cutoffGroup }: Food): number {
-  if (/\b(dried|dry|powder|ground|flour|raisins|sultanas|currants|prunes|dates)\b/i.test(name)) return 1;
-  if (/\b(cooked|boiled|canned)\b/i.test(name) && cutoffGroup === 'staple') return SOLIDS_FRACTIONS.cooked;
-  const isFresh = cutoffGroup === 'freshProduce' || /\b(fruit|vegetable|milk|drink)/i.test(category);
+  if (/\b(dried|powder|paste|condensed)\b/i.test(name)) return 1;
+  if (
+    cutoffGroup === 'staple' &&
+    (/\b(cooked|boiled)\b/.test(name) || /\bbeans?\b|lentils/i.test(category))
+  ) {
+    return SOLIDS_FRACTIONS.cooked;
+  }
+  const isFresh = cutoffGroup === 'freshProduce' || /^(milk|dairy alternatives|cold drinks)/i.test(category);
   return isFresh ? SOLIDS_FRACTIONS.fresh : 1;
 }
 
@@ -40,11 +51,6 @@ function createFoodComposition(food: Food, minSolidsFraction = 0): IngredientCom
   };
 }
 
-function matchCatalogFood(index: FoodIndex, terms: readonly string[]): Food | null {
-  const label = terms.join(' ');
-  return matchFood(index, CATALOG_SYNONYMS.find(({ pattern }) => pattern.test(label))?.label ?? label);
-}
-
 function getFormSolidsFraction(terms: readonly string[]): number {
   if (terms.includes('rehydrated') || terms.includes('reconstituted')) return 0;
   if (terms.some((term) => DRIED_TERMS.has(term))) return SOLIDS_FRACTIONS.dried;
@@ -52,13 +58,19 @@ function getFormSolidsFraction(terms: readonly string[]): number {
 }
 
 /** Prefers the catalogue's own entry for a processed form, and otherwise derives it from the plain food. */
-function findCatalogComposition(index: FoodIndex, terms: readonly string[]): IngredientComposition | null {
-  const exactFood = matchCatalogFood(index, terms);
-  if (exactFood) return createFoodComposition(exactFood);
-  const plainFood = matchCatalogFood(
-    index,
-    terms.filter((term) => !FORM_TERMS.has(term)),
+function findCatalogComposition(
+  index: FoodIndex,
+  labelTerms: readonly string[],
+): IngredientComposition | null {
+  const label = CATALOG_SYNONYMS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    labelTerms.join(' '),
   );
+  const exactFood = matchFood(index, label);
+  if (exactFood) return createFoodComposition(exactFood);
+
+  const terms = label.split(' ');
+  const plainFood = matchFood(index, terms.filter((term) => !FORM_TERMS.has(term)).join(' '));
   return plainFood && createFoodComposition(plainFood, getFormSolidsFraction(terms));
 }
 
@@ -70,11 +82,16 @@ function findIndustrialComposition(terms: readonly string[]): IngredientComposit
   return { amountsPer100G, solidsFraction: 1, kind: 'food' };
 }
 
+/** A flavouring weighs almost nothing, and its flag covers what it may hide. "Jelly, lime flavour" is not one. */
+function isFlavouring(name: string): boolean {
+  const terms = listSignificantTerms(name).filter((term) => term !== 'artificial');
+  return /\b(flavour|flavou?ring|aroma)$/.test(name) && terms.length <= MAX_FLAVOURING_TERM_COUNT;
+}
+
 function findFodmapFreeComposition(name: string): IngredientComposition | null {
-  const signals = listSignals(name);
-  if (signals.some(({ subgroup }) => subgroup !== 'uncertain')) return null;
-  // A flavouring weighs almost nothing. Its flag covers what it may hide.
-  const kind = findFodmapFreeKind(name) ?? (/\b(flavour|flavou?ring|aroma)$/.test(name) ? 'additive' : null);
+  const hasFodmapSignal = listSignals(name).some(({ subgroup }) => subgroup !== 'uncertain');
+  const plainKind = hasFodmapSignal ? null : findFodmapFreeKind(name);
+  const kind = isFlavouring(name) ? 'additive' : plainKind;
   return kind && { amountsPer100G: mapSubgroups(() => 0), solidsFraction: kind === 'water' ? 0 : 1, kind };
 }
 
@@ -106,6 +123,9 @@ export function findComposition(index: FoodIndex, name: string): IngredientCompo
   const composition = findSingleComposition(index, name);
   if (composition || !CONJUNCTION_PATTERN.test(name)) return composition;
 
-  const parts = name.split(CONJUNCTION_PATTERN).map((part) => findSingleComposition(index, part));
-  return parts.every((part) => part !== null) ? parts.reduce(combineCompositions) : null;
+  const parts = name
+    .split(CONJUNCTION_PATTERN)
+    .filter((part) => !isDescriptorName(part))
+    .map((part) => findSingleComposition(index, part));
+  return parts.length > 0 && parts.every((part) => part !== null) ? parts.reduce(combineCompositions) : null;
 }

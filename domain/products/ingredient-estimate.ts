@@ -25,6 +25,7 @@ const MIN_STAPLE_WEIGHT_G = 50;
 const MIN_DRY_SOLIDS_G = 50;
 const TYPICAL_DRY_SOLIDS_G = 85;
 const DRY_PRODUCT_PATTERN = /\b(dried|dehydrated|powder|crisps|jerky)\b/i;
+const OLIGOSACCHARIDES: Subgroup[] = ['fructan', 'gos'];
 const MAX_NAMED_INGREDIENT_COUNT = 3;
 
 export function createUnknownAmount(source: string): AmountEstimate {
@@ -54,6 +55,12 @@ function isListIncomplete({ nutrientsG }: Product, totals: IngredientTotals): bo
   return totals.weightG < MIN_LISTED_WEIGHT_G || hasUnexplainedCarbohydrate;
 }
 
+/** Fructans and GOS share one cut-off, which `ratePortion` reports under only one of them. */
+function isAtCutoff(subgroup: Subgroup, exceededSubgroups: readonly Subgroup[]): boolean {
+  const sharingSubgroups = OLIGOSACCHARIDES.includes(subgroup) ? OLIGOSACCHARIDES : [subgroup];
+  return exceededSubgroups.some((exceededSubgroup) => sharingSubgroups.includes(exceededSubgroup));
+}
+
 function describeUnknownIngredients({ unknownTexts }: IngredientTotals): string {
   const texts = [...new Set(unknownTexts)];
   const otherCount = texts.length - MAX_NAMED_INGREDIENT_COUNT;
@@ -66,6 +73,7 @@ export function estimateFromIngredients(
   index: FoodIndex,
   product: Product,
   servingG: number,
+  hasFlags: boolean,
 ): IngredientEstimate {
   const totals = calculateTotals(index, product.ingredients, product.nutrientsG.salt ?? 0);
   const cutoffGroup = totals.stapleWeightG >= MIN_STAPLE_WEIGHT_G ? 'staple' : 'other';
@@ -81,9 +89,9 @@ export function estimateFromIngredients(
 
   const amountsG = adjustAmounts(totals.amountsG);
   const exceededSubgroups = listExceededSubgroups(amountsG);
-  // The shares decide the rating only when the estimate alone would be low.
-  const undecidedSubgroups =
-    exceededSubgroups.length === 0 ? listExceededSubgroups(adjustAmounts(totals.maxAmountsG)) : [];
+  // Unstated shares matter only to a product that would otherwise be low.
+  const wouldBeLow = exceededSubgroups.length === 0 && !hasFlags;
+  const undecidedSubgroups = wouldBeLow ? listExceededSubgroups(adjustAmounts(totals.maxAmountsG)) : [];
 
   const amounts = mapSubgroups((subgroup): AmountEstimate => {
     if (product.ingredients.length === 0) return createUnknownAmount('No ingredient list');
@@ -93,7 +101,7 @@ export function estimateFromIngredients(
     const amountG = amountsG[subgroup];
     if (unknownWeightG > 0) {
       // A partial sum is a lower bound, which is worth reporting once it reaches the cut-off.
-      return exceededSubgroups.includes(subgroup) && unknownWeightG <= MAX_UNKNOWN_WEIGHT_G
+      return isAtCutoff(subgroup, exceededSubgroups) && amountG > 0 && unknownWeightG <= MAX_UNKNOWN_WEIGHT_G
         ? { amountG, basis: 'estimated', source: `At least this much. ${describeUnknownIngredients(totals)}` }
         : createUnknownAmount(describeUnknownIngredients(totals));
     }

@@ -11,6 +11,7 @@ import {
 import type { IngredientFlag } from '../foods/food';
 import { hasSourceNote, type LabelIngredient } from './ingredient';
 import { parseIngredientList } from './ingredient-list';
+import { CONJUNCTION_PATTERN } from './ingredient-vocabulary';
 
 /** Wheat, rye and barley count in the first three positions, or later if the label shows this share. */
 const LEADING_POSITION_COUNT = 3;
@@ -50,7 +51,7 @@ function hasLactase(ingredients: readonly LabelIngredient[]): boolean {
 export function listExceptions({ name, children }: LabelIngredient): CompoundException[] {
   if (LACTOSE_FREE_EXCEPTION.pattern.test(name) || hasLactase(children)) return [LACTOSE_FREE_EXCEPTION];
   // "Ricotta and parmesan" ends with a hard cheese but is not one.
-  if (/ (and|with) /.test(name)) return [];
+  if (CONJUNCTION_PATTERN.test(name)) return [];
   return COMPOUND_EXCEPTIONS.filter(({ pattern }) => pattern.test(name));
 }
 
@@ -76,20 +77,23 @@ function matchSourceNote(
 function matchIngredient(ingredient: LabelIngredient, context: ListContext): SignalMatch[] {
   const { text, name, children } = ingredient;
   const exceptions = [...context.exceptions, ...listExceptions(ingredient)];
-  const isCounted = ({ signal }: SignalMatch): boolean =>
-    !isExempt(signal, exceptions) && (context.isLeading || !signal.isPositional);
+  const isCounted = (signal: Signal, applicableExceptions: readonly CompoundException[]): boolean =>
+    !isExempt(signal, applicableExceptions) && (context.isLeading || !signal.isPositional);
   const ownSignals = listSignals(name);
-  const ownMatches = ownSignals.map((signal) => ({ signal, text }));
+  const ownMatches = ownSignals
+    .filter((signal) => isCounted(signal, signal.subgroup === 'lactose' ? exceptions : context.exceptions))
+    .map((signal) => ({ signal, text }));
 
   if (children.length === 0 || hasSourceNote(ingredient)) {
-    return [...ownMatches, ...matchSourceNote(ingredient, ownSignals)].filter(isCounted);
+    const noteMatches = matchSourceNote(ingredient, ownSignals);
+    return [...ownMatches, ...noteMatches.filter(({ signal }) => isCounted(signal, exceptions))];
   }
   // A sub-ingredient is the more exact cause, so it replaces the same signal in its parent.
   const childMatches = matchList(children, { ...context, exceptions });
   const unexplainedMatches = ownMatches.filter(
     ({ signal }) => !signal.isExplainedByChildren && !childMatches.some((match) => match.signal === signal),
   );
-  return [...unexplainedMatches.filter(isCounted), ...childMatches];
+  return [...unexplainedMatches, ...childMatches];
 }
 
 function matchList(ingredients: readonly LabelIngredient[], context: ListContext): SignalMatch[] {
@@ -105,8 +109,12 @@ function matchList(ingredients: readonly LabelIngredient[], context: ListContext
   });
 }
 
-export function matchSignals(ingredients: readonly LabelIngredient[]): SignalMatch[] {
-  return matchList(ingredients, { isLeading: true, exceptions: [] });
+/** `exceptions` are those that apply to the product as a whole. */
+export function matchSignals(
+  ingredients: readonly LabelIngredient[],
+  exceptions: readonly CompoundException[] = [],
+): SignalMatch[] {
+  return matchList(ingredients, { isLeading: true, exceptions });
 }
 
 /** Returns one flag for each subgroup and wording, in label order. */

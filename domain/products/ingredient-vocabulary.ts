@@ -2,9 +2,10 @@ import {
   DESCRIPTOR_PHRASE_PATTERN,
   DESCRIPTOR_WORDS,
   FODMAP_FREE_GROUPS,
-  FODMAP_FREE_NAME_KINDS,
+  FODMAP_FREE_NAMES,
   FORM_WORDS,
   MIXTURE_WORDS,
+  QUALIFIER_PHRASE_PATTERN,
   type IngredientKind,
 } from '../../constants/label-ingredients/vocabulary';
 import { createTermSet } from '../foods/terms';
@@ -12,13 +13,13 @@ import { createTermSet } from '../foods/terms';
 const DESCRIPTOR_TERMS = createTermSet(DESCRIPTOR_WORDS);
 const FORM_TERMS = createTermSet(Object.values(FORM_WORDS).join(' '));
 const MIXTURE_TERMS = createTermSet(MIXTURE_WORDS);
-const KINDS_BY_NAME = new Map(Object.entries(FODMAP_FREE_NAME_KINDS));
 const GROUPS = FODMAP_FREE_GROUPS.map(({ kind, headWords, modifierWords }) => ({
   kind,
   headTerms: createTermSet(headWords),
   allTerms: createTermSet(`${headWords} ${modifierWords}`),
 }));
-/** Caramel colours, modified starches and the rest. The numbers of polyols are left out. */
+export const CONJUNCTION_PATTERN = / (?:and or|and|or|with|in) /;
+/** Every E-number except those of the polyols. */
 const ADDITIVE_NUMBER_PATTERN = /^e(?!420|421|953|96[4-8])\d{3,4}[a-z]*$/;
 
 /** Returns the terms of `name` that say what the ingredient is. */
@@ -36,7 +37,9 @@ export function isDescriptorName(name: string): boolean {
 
 /** Returns true for a name that only modifies another ingredient, such as "dried" or "lactose free". */
 export function isQualifierName(name: string): boolean {
-  return name === 'lactose free' || listSignificantTerms(name).every((term) => FORM_TERMS.has(term));
+  return (
+    QUALIFIER_PHRASE_PATTERN.test(name) || listSignificantTerms(name).every((term) => FORM_TERMS.has(term))
+  );
 }
 
 export function isMixtureName(name: string): boolean {
@@ -49,9 +52,13 @@ export function findFodmapFreeKind(name: string): IngredientKind | null {
   const terms = significantTerms.filter((term) => !ADDITIVE_NUMBER_PATTERN.test(term));
   if (terms.length === 0) return significantTerms.length > 0 ? 'additive' : null;
 
-  const group = GROUPS.find(
+  // "Almonds and sunflower oil" is two foods, whereas "mono and diglycerides" is one additive.
+  const candidateGroups = CONJUNCTION_PATTERN.test(name)
+    ? GROUPS.filter(({ kind }) => kind === 'additive')
+    : GROUPS;
+  const group = candidateGroups.find(
     ({ headTerms, allTerms }) =>
       terms.some((term) => headTerms.has(term)) && terms.every((term) => allTerms.has(term)),
   );
-  return KINDS_BY_NAME.get(terms.join(' ')) ?? group?.kind ?? null;
+  return (group ?? FODMAP_FREE_NAMES.find(({ pattern }) => pattern.test(terms.join(' '))))?.kind ?? null;
 }

@@ -19,12 +19,14 @@ export interface LabelIngredient {
 const ALLERGEN_TERMS = createTermSet(ALLERGEN_WORDS);
 const ALLERGEN_NOTE_TERMS = createTermSet(ALLERGEN_NOTE_WORDS);
 const QUANTITY_PATTERN = /\b\d+(?:[.,]\d+)? ?(?:%|(?:g|mg|mcg|kg|ml|l|ppm|kcal)\b)/gi;
+/** Only the plural tells the vegetable from the spice. */
+const BELL_PEPPERS_PATTERN = /^((?:mixed|roasted|grilled|diced) )?peppers\b/i;
 /** Australian labels give the number alone, and others prefix it with E or INS. */
 const ADDITIVE_NUMBER_PATTERN = /\b(?:(?:e|ins) ?)?(\d{3,4}[a-f]?)(?: ?(i{1,3}|iv|v))?\b/g;
 
 /** Returns the singular terms of `text`, with additive numbers in the form "e420ii" and no other numbers. */
 export function getIngredientName(text: string): string {
-  return splitTerms(text.replace(QUANTITY_PATTERN, ' '))
+  return splitTerms(text.replace(QUANTITY_PATTERN, ' ').replace(BELL_PEPPERS_PATTERN, '$1bell peppers'))
     .join(' ')
     .replace(ADDITIVE_NUMBER_PATTERN, 'e$1$2')
     .split(' ')

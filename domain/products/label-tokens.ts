@@ -25,13 +25,14 @@ function cleanLabelText(labelText: string): string {
     .replace(/<\/?(?:b|i|u|em|strong|span)\b[^<>]*>|[_*†‡"“”\p{Cf}]/giu, '')
     .replace(/&(?:lt|gt|amp|quot|nbsp);/g, (entity) => ENTITIES[entity] ?? '')
     .replace(/\r\n?/g, '\n')
-    .replace(/[^\S\n]+/g, ' ')
+    .replace(/(?:(?!\n)[\s\p{Cc}])+/gu, ' ')
     .replace(/ ?\n ?/g, '\n')
     .trim();
   // A line break separates ingredients only in a list without commas. Elsewhere it is a wrapped line.
   return text
     .replace(/\n{2,}|[!?]/g, '.')
     .replace(/\n/g, /[,;]\s|[,;]\D/.test(text) ? ' ' : ',')
+    .replace(/\b\d{1,3} ?g per 100 ?(?:g|ml)\b[^,;.()[\]]*/gi, '')
     .replace(/[•·|、]| [-–—] (?!\d|and )/g, ',')
     .replace(/\b(min|max|approx|vit|no|e)\.(?= ?[\d(),]| [a-e]\d?\b)/gi, '$1 ');
 }

@@ -5,8 +5,11 @@ import { listSignals } from './ingredient-flags';
 import { parseIngredientList } from './ingredient-list';
 import type { Product } from './product';
 
+/** Several times the longest real ingredient list. Longer text is read as absent. */
+const MAX_TEXT_LENGTH = 10_000;
+
 // Volunteers enter the data and any field can be absent or of another type, so a bad field is read as absent.
-const textSchema = z.string().trim().min(1).nullable().catch(null);
+const textSchema = z.string().trim().min(1).max(MAX_TEXT_LENGTH).nullable().catch(null);
 const tagsSchema = z.array(z.string()).catch([]);
 const numericTextSchema = z
   .string()

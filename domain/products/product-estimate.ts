@@ -2,10 +2,11 @@ import {
   ADDED_POLYOL_PATTERN,
   LACTOSE_FREE_PATTERN,
   LOW_LACTOSE_CHEESES,
+  SOY_SAUCE_EXCEPTION,
 } from '../../constants/label-ingredients/signals';
 import type { FoodIndex } from '../foods/search';
 import { mapSubgroups, type Subgroup } from '../subgroups';
-import { flattenIngredients } from './ingredient';
+import { flattenIngredients, getIngredientName } from './ingredient';
 import {
   createUnknownAmount,
   estimateFromIngredients,
@@ -13,6 +14,7 @@ import {
   type IngredientEstimate,
 } from './ingredient-estimate';
 import { listSignals, matchSignals, type SignalMatch } from './ingredient-flags';
+import { CONJUNCTION_PATTERN } from './ingredient-vocabulary';
 import type { Product } from './product';
 
 export interface ProductEstimate extends IngredientEstimate {
@@ -26,6 +28,12 @@ const MAX_LOW_LACTOSE_SUGARS_G = 1;
 function isLowLactoseDairy({ name, categories, nutrientsG }: Product): boolean {
   const isCheeseOrButter = CHEESE_OR_BUTTER_PATTERN.test([name, ...categories].join(' '));
   return isCheeseOrButter && (nutrientsG.sugars ?? Infinity) <= MAX_LOW_LACTOSE_SUGARS_G;
+}
+
+/** "Noodles with soy sauce" also ends with the words, but is not the sauce. */
+function isSoySauce({ name }: Product): boolean {
+  const productName = getIngredientName(name ?? '');
+  return SOY_SAUCE_EXCEPTION.pattern.test(productName) && !CONJUNCTION_PATTERN.test(productName);
 }
 
 /** A polyol total measures one polyol only when the label lists no other. */
@@ -77,11 +85,11 @@ function isLactoseFree(product: Product, matches: readonly SignalMatch[]): boole
 
 /** Estimates grams per 100 g from the stated nutrients, else from the ingredients, and finds the flags. */
 export function estimateProduct(index: FoodIndex, product: Product, servingG: number): ProductEstimate {
-  const allMatches = matchSignals(product.ingredients);
+  const allMatches = matchSignals(product.ingredients, isSoySauce(product) ? [SOY_SAUCE_EXCEPTION] : []);
   const hasNoLactose = isLactoseFree(product, allMatches);
   const isMilkExempt = hasNoLactose || isLowLactoseDairy(product);
   const matches = allMatches.filter(({ signal }) => !isMilkExempt || signal.subgroup !== 'lactose');
-  const { amounts, cutoffGroup } = estimateFromIngredients(index, product, servingG);
+  const { amounts, cutoffGroup } = estimateFromIngredients(index, product, servingG, matches.length > 0);
 
   const selectAmount = (subgroup: Subgroup): AmountEstimate => {
     const source = `The label, from ${product.provider}`;

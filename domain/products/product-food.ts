@@ -17,8 +17,9 @@ export function hasCompositionData({ ingredients, hasNutritionTable }: Product):
 /** Returns the first known name, followed by its brand unless the name already contains it. */
 export function getProductName(products: readonly Product[]): string | null {
   const { name = null, brand = null } = products.find((product) => product.name !== null) ?? {};
-  if (name === null || brand === null || foldText(name).includes(foldText(brand))) return name;
-  return `${name} (${brand})`;
+  if (name === null) return null;
+  const hasBrandSuffix = brand !== null && !foldText(name).includes(foldText(brand));
+  return (hasBrandSuffix ? `${name} (${brand})` : name).replace(/[\s\p{Cc}]+/gu, ' ');
 }
 
 function findServing(products: readonly Product[]): number | null {
