@@ -2,7 +2,6 @@ import type { Citation, Evidence, PublishedValue } from '../../constants/foods/e
 import { roundTo, sumNumbers } from '../numbers';
 import type { Subgroup } from '../subgroups';
 import type { Food, Provenance } from './food';
-import { calculatePortionAmounts } from './portion';
 
 export interface SourcedAmount extends Provenance {
   gramsPer100G: number;
@@ -61,10 +60,10 @@ export function resolveEvidence(
     }
     case 'similarFood': {
       const food = getFood(evidence.foodId);
-      const amountG = calculatePortionAmounts(food, 100)[subgroup];
+      const amountG = food.amountsG[subgroup];
       if (amountG === null) throw new Error(`Food "${food.id}" has no ${subgroup} amount to estimate from`);
       return {
-        gramsPer100G: amountG * evidence.factor,
+        gramsPer100G: (amountG / food.refServingG) * 100 * evidence.factor,
         basis: 'estimated',
         source: describeEstimate(food.name.toLowerCase(), evidence.factor, evidence.reason),
       };

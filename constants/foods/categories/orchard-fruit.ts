@@ -65,7 +65,7 @@ export const ORCHARD_FRUIT: FoodCategory = {
       emoji: '🟣',
       aliases: ['fig'],
       servingG: 100,
-      measuresG: { medium: 50, small: 40, large: 64 },
+      measuresG: { medium: 50, small: 40, large: 64, cup: 150 },
       fructose: citeMeasured('Ciqual 2025', '13012 Fig, raw', { fructose: 6.2, glucose: 6 }),
       lactose: NO_MILK,
       fructan: estimateFromFood(
