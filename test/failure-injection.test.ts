@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { recordMeal } from '../db/diary-day';
 import * as challenges from '../db/repositories/challenges';
 import * as foods from '../db/repositories/foods';
 import * as mealDraft from '../db/repositories/meal-draft';
@@ -132,6 +133,12 @@ describe.each(FAILURE_MODES)(
     test.each(Object.keys(WRITES))('%s', (name) =>
       expectAtomicity(({ database }) => database.runTransaction(WRITES[name]), mode),
     );
+
+    test('recordMeal', () =>
+      expectAtomicity(
+        ({ database }) => database.runTransaction((queries) => recordMeal(queries, EDITED_MEAL)),
+        mode,
+      ));
 
     test('restoreBackup', async () => {
       const source = await createOtherBackup();

@@ -59,6 +59,7 @@ const RECORD_SCHEMAS = {
   storedFoods: z.object({
     food: foodSchema,
     ingredients: z.array(foodPortionSchema).nullable(),
+    batchWeightG: z.number().positive().nullable(),
     updatedAt: z.int(),
   }),
   pinnedFoods: z.object({ foodId: z.string(), pinnedAt: z.int() }),

@@ -1,21 +1,18 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '../../providers/services';
 import { useShowToast } from '../../providers/ToastProvider';
 import { deleteAllData } from '../../services/backup/delete-all-data';
-import { queryKeys } from '../query-keys';
 import { useRefreshDiary } from '../useDiary';
 
 /** On success the root layout finds no accepted disclaimer, and returns to first run. */
 export function useDeleteAllData(): UseMutationResult<unknown, Error, void> {
   const services = useServices();
-  const queryClient = useQueryClient();
   const refreshDiary = useRefreshDiary();
   const showToast = useShowToast();
   return useMutation({
     mutationFn: () => deleteAllData(services),
     async onSuccess({ hasRemainingPhotos }) {
       await refreshDiary();
-      queryClient.removeQueries({ queryKey: queryKeys.health() });
       showToast({
         message: hasRemainingPhotos
           ? 'Your diary was deleted. Reopen Sixleaf to finish removing its photos.'

@@ -100,7 +100,12 @@ export async function writeSampleRows(queries) {
     checkInReminderTime: '20:30',
   });
   await saveLimit(queries, 'lactose', 4.5);
-  await saveStoredFood(queries, { food: SAMPLE_FOOD, ingredients: portions, updatedAt: CREATED_AT });
+  await saveStoredFood(queries, {
+    food: SAMPLE_FOOD,
+    ingredients: portions,
+    batchWeightG: 180,
+    updatedAt: CREATED_AT,
+  });
   await saveStoredFood(queries, { food: PRODUCT, ingredients: null, updatedAt: CREATED_AT });
   await pinFood(queries, SAMPLE_FOOD.id, CREATED_AT);
   await saveSavedMeal(queries, {
