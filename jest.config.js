@@ -2,6 +2,20 @@ const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const testPathIgnorePatterns = ['/node_modules/', '<rootDir>/test/e2e/'];
 
+const ESM_ONLY_PACKAGES = [
+  'request-filtering-agent',
+  'htmlparser2',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'dom-serializer',
+  'entities',
+  'encoding-sniffer',
+  '@exodus',
+  'p-queue',
+  'p-timeout',
+];
+
 /** `*.test.ts` files run in plain Node. */
 const nodeProject = {
   displayName: 'node',
@@ -10,6 +24,7 @@ const nodeProject = {
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns,
   transform,
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
 };
 
 /** `*.test.tsx` files run under React Native's preset for each phone platform. */

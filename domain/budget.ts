@@ -1,6 +1,6 @@
 import { removeFloatError } from './numbers';
 import { createGramsFieldSchema } from './parsing/decimal';
-import type { SubgroupTotals } from './subgroups';
+import { SUBGROUPS, type SubgroupTotals } from './subgroups';
 
 export type BudgetLevel = 'green' | 'amber' | 'red';
 
@@ -31,4 +31,19 @@ export function getBudgetPercent(loadG: number, limitG: number): number {
   const level = getBudgetLevel(loadG, limitG);
   if (level === 'green') return Math.min(percent, AMBER_PERCENT - 1);
   return level === 'red' ? Math.max(percent, 101) : percent;
+}
+
+/** Returns the highest level that any subgroup rises to between two loads, or null if none rises. */
+export function findReachedLevel(
+  previousLoadG: SubgroupTotals,
+  nextLoadG: SubgroupTotals,
+  limitsG: SubgroupTotals,
+): Exclude<BudgetLevel, 'green'> | null {
+  const reachedLevels = SUBGROUPS.flatMap((subgroup) => {
+    const previousLevel = getBudgetLevel(previousLoadG[subgroup], limitsG[subgroup]);
+    const nextLevel = getBudgetLevel(nextLoadG[subgroup], limitsG[subgroup]);
+    return nextLoadG[subgroup] > previousLoadG[subgroup] && nextLevel !== previousLevel ? nextLevel : [];
+  });
+  if (reachedLevels.includes('red')) return 'red';
+  return reachedLevels.includes('amber') ? 'amber' : null;
 }

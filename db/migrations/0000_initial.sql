@@ -8,6 +8,7 @@ CREATE TABLE `stored_foods` (
 	`source` text NOT NULL,
 	`food` text NOT NULL,
 	`ingredients` text,
+	`batch_weight_g` real,
 	`updated_at` integer NOT NULL
 );
 --> statement-breakpoint

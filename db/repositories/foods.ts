@@ -1,19 +1,35 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
+import { findBuiltinFood } from '../../domain/foods/catalog';
 import type { Food } from '../../domain/foods/food';
 import type { Queries } from '../database';
 import { pinnedFoods, storedFoods } from '../schema/foods';
 
-export type StoredFood = Omit<typeof storedFoods.$inferSelect, 'id' | 'source'>;
+export type StoredFood = Omit<typeof storedFoods.$inferInsert, 'id' | 'source'>;
 
 const storedFoodColumns = {
   food: storedFoods.food,
   ingredients: storedFoods.ingredients,
+  batchWeightG: storedFoods.batchWeightG,
   updatedAt: storedFoods.updatedAt,
 };
 
 export async function findStoredFood(queries: Queries, foodId: string): Promise<StoredFood | null> {
   const [row] = await queries.select(storedFoodColumns).from(storedFoods).where(eq(storedFoods.id, foodId));
   return row ?? null;
+}
+
+/** Returns the built-in or stored food for each id, in order. An id without a food is skipped. */
+export async function listFoodsById(queries: Queries, foodIds: readonly string[]): Promise<Food[]> {
+  const rows = await queries
+    .select({ food: storedFoods.food })
+    .from(storedFoods)
+    .where(
+      inArray(
+        storedFoods.id,
+        foodIds.filter((id) => !findBuiltinFood(id)),
+      ),
+    );
+  return foodIds.flatMap((id) => findBuiltinFood(id) ?? rows.find(({ food }) => food.id === id)?.food ?? []);
 }
 
 /** Returns the user's own foods, most recently changed first. */

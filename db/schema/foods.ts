@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Food } from '../../domain/foods/food';
 import type { FoodPortion } from '../../domain/meals/meal';
 
@@ -11,6 +11,8 @@ export const storedFoods = sqliteTable(
     food: text('food', { mode: 'json' }).$type<Food>().notNull(),
     /** What a custom food was made from, or null if its grams were entered directly. */
     ingredients: text('ingredients', { mode: 'json' }).$type<FoodPortion[]>(),
+    /** The finished weight of those ingredients, or null if it is their sum. */
+    batchWeightG: real('batch_weight_g'),
     updatedAt: integer('updated_at').notNull(),
   },
   (table) => [index('stored_foods_source').on(table.source, table.updatedAt)],

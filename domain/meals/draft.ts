@@ -1,5 +1,5 @@
 import { createFoodSnapshot, type FoodSnapshot } from '../foods/food';
-import { portionFieldSchema } from '../foods/portion';
+import { portionFieldSchema, UNMATCHED_PORTION_G } from '../foods/portion';
 import { isTooFarInFuture, type Timestamp } from '../timestamp';
 import { getDefaultMealType, type FoodPortion, type Meal, type MealItem } from './meal';
 
@@ -45,7 +45,7 @@ export function createFoodPortion(food: FoodSnapshot, portionG: number): FoodPor
   return { label: food.name, portionG, food: createFoodSnapshot(food) };
 }
 
-export function createEmptyDraft(id: string, eatenAt: Timestamp): MealDraft {
+export function createEmptyMeal(id: string, eatenAt: Timestamp, now: Date): Meal {
   return {
     id,
     eatenAt,
@@ -53,14 +53,17 @@ export function createEmptyDraft(id: string, eatenAt: Timestamp): MealDraft {
     method: 'manual',
     items: [],
     notes: '',
-    photo: null,
+    photoPath: null,
     sourceUrl: null,
     challengeDayId: null,
     queuedInput: null,
-    savedMealName: '',
-    createdAt: null,
-    hasChanges: false,
+    createdAt: now.getTime(),
+    updatedAt: now.getTime(),
   };
+}
+
+export function createEmptyDraft(id: string, eatenAt: Timestamp): MealDraft {
+  return { ...createDraftFromMeal(createEmptyMeal(id, eatenAt, new Date(eatenAt.epochMs))), createdAt: null };
 }
 
 export function createDraftFromMeal({ items, photoPath, updatedAt, ...fields }: Meal): MealDraft {
@@ -98,4 +101,19 @@ export function createMealFromDraft(draft: MealDraft, photoPath: string | null, 
     createdAt: draft.createdAt ?? now.getTime(),
     updatedAt: now.getTime(),
   };
+}
+
+/** Moves the draft to `eatenAt`. A meal type that was the default for the old time follows the new time. */
+export function moveDraft(draft: MealDraft, eatenAt: Timestamp): Pick<MealDraft, 'eatenAt' | 'mealType'> {
+  const hasDefaultType = draft.mealType === getDefaultMealType(draft.eatenAt);
+  return { eatenAt, mealType: hasDefaultType ? getDefaultMealType(eatenAt) : draft.mealType };
+}
+
+export function replaceDraftItem(items: readonly DraftItem[], replacement: DraftItem): DraftItem[] {
+  return items.map((item) => (item.id === replacement.id ? replacement : item));
+}
+
+/** An item keeps its portion when its food changes, unless that portion was only the unmatched default. */
+export function getMatchedPortionText({ food, portionText }: DraftItem, defaultPortionG: number): string {
+  return !food && portionText === String(UNMATCHED_PORTION_G) ? String(defaultPortionG) : portionText;
 }

@@ -64,3 +64,8 @@ export function getDefaultMealType(eatenAt: Timestamp): MealType {
   if (time >= '17:00' && time < '21:30') return 'dinner';
   return 'snack';
 }
+
+/** The saved meal has the id of `meal`, so saving the same meal again renames it. */
+export function createSavedMeal(meal: Meal, name: string, createdAt: number): SavedMeal {
+  return { id: meal.id, name, items: meal.items.map(({ id, ...portion }) => portion), createdAt };
+}

@@ -1,0 +1,1 @@
+export { NameMealSheet as default } from '../../../components/meal/NameMealSheet';

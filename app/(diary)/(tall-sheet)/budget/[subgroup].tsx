@@ -1,0 +1,1 @@
+export { ContributionsSheet as default } from '../../../../components/budget/ContributionsSheet';

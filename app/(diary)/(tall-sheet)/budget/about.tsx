@@ -1,0 +1,1 @@
+export { BudgetInformationSheet as default } from '../../../../components/budget/BudgetInformationSheet';

@@ -1,0 +1,1 @@
+export { FoodSheet as default } from '../../../../components/food/FoodSheet';

@@ -1,0 +1,1 @@
+export { MealReviewScreen as default } from '../../../components/meal/MealReviewScreen';

@@ -1,0 +1,1 @@
+export { CustomFoodScreen as default } from '../../../components/custom-food/CustomFoodScreen';

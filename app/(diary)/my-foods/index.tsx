@@ -1,0 +1,1 @@
+export { MyFoodsScreen as default } from '../../../components/custom-food/MyFoodsScreen';

@@ -1,0 +1,1 @@
+export { QuickLogSettingsScreen as default } from '../../components/quick-log/QuickLogSettingsScreen';

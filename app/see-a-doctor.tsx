@@ -1,0 +1,1 @@
+export { DoctorAdviceScreen as default } from '../components/welcome/DoctorAdviceScreen';

@@ -1,0 +1,1 @@
+export { FirstRunHealthScreen as default } from '../../components/welcome/FirstRunHealthScreen';

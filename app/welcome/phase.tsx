@@ -1,0 +1,1 @@
+export { StartingPhaseScreen as default } from '../../components/welcome/StartingPhaseScreen';

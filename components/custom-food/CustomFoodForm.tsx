@@ -1,0 +1,152 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Button, ListCard, Row, Screen, Section, SegmentedControl, useGoBack } from '../../design-system';
+import {
+  createCustomFood,
+  createCustomFoodForm,
+  customFoodFormSchema,
+  MAX_NAME_LENGTH,
+} from '../../domain/foods/custom-food';
+import { createDraftItem, listValidItems } from '../../domain/meals/draft';
+import { SUBGROUP_LABELS, SUBGROUPS } from '../../domain/subgroups';
+import { useDeleteCustomFood, useSaveCustomFood, type StoredFood } from '../../hooks/foods/useFoods';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useScreenState, useScreenStore } from '../../providers/ScreenStateProvider';
+import { useServices } from '../../providers/services';
+import { useShowToast } from '../../providers/ToastProvider';
+import { DraftItemList } from '../meal/DraftItemList';
+import { FormGramsRow, FormTextField } from '../shared/FormFields';
+
+const METHOD_LABELS = { ingredients: 'From ingredients', grams: 'From grams' };
+
+interface CustomFoodFormProps {
+  /** The food to edit, or null for a new one. */
+  storedFood: StoredFood | null;
+  initialName: string;
+}
+
+export function CustomFoodForm({ storedFood, initialName }: CustomFoodFormProps): ReactElement {
+  const { alerts, clock, generateId } = useServices();
+  const goBack = useGoBack();
+  const showToast = useShowToast();
+  const saveFood = useSaveCustomFood();
+  const deleteFood = useDeleteCustomFood();
+  const [foodId] = useState(() => storedFood?.food.id ?? generateId());
+
+  // The ingredients are screen state because the search and the amount sheet add to them.
+  const store = useScreenStore();
+  const ingredients = useScreenState((state) => state.ingredients);
+  const [initialIngredients] = useState(() =>
+    (storedFood?.ingredients ?? []).map((portion) => createDraftItem(generateId(), portion)),
+  );
+  useLayoutEffect(() => store.setState({ ingredients: initialIngredients }), [store, initialIngredients]);
+
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(customFoodFormSchema),
+    mode: 'onChange',
+    defaultValues: createCustomFoodForm(storedFood, initialName),
+  });
+  const method = useWatch({ control, name: 'method' });
+  const allowLeaving = useDiscardGuard(formState.isDirty || ingredients !== initialIngredients);
+  const portions = listValidItems(ingredients).map(({ id, ...portion }) => portion);
+  const hasValidIngredients = portions.length > 0 && portions.length === ingredients.length;
+
+  function closeWithMessage(message: string): void {
+    showToast({ message });
+    allowLeaving();
+    goBack();
+  }
+
+  const submitForm = handleSubmit((values) => {
+    saveFood.mutate(
+      { ...createCustomFood(foodId, values, portions), updatedAt: clock.getNow().getTime() },
+      { onSuccess: () => closeWithMessage(`${values.name} saved to My foods`) },
+    );
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await alerts.requestConfirmation({
+      title: 'Delete this food?',
+      message: 'Meals that you have logged with it stay as they are.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteFood.mutate(foodId, { onSuccess: () => closeWithMessage('Food deleted') });
+  }
+
+  return (
+    <Screen
+      title={storedFood ? 'Edit food' : 'Create a food'}
+      backLabel="Cancel"
+      footer={
+        <Row gap="sm">
+          {storedFood && <Button fill variant="destructive" label="Delete" onPress={confirmDeletion} />}
+          <Button
+            fill
+            label="Save food"
+            isDisabled={!formState.isValid || (method === 'ingredients' && !hasValidIngredients)}
+            isLoading={saveFood.isPending}
+            onPress={submitForm}
+          />
+        </Row>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Mum’s tomato sauce"
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <SegmentedControl
+        label="How to estimate it"
+        values={['ingredients', 'grams'] as const}
+        value={method}
+        getLabel={(value) => METHOD_LABELS[value]}
+        onChange={(value) => setValue('method', value, { shouldDirty: true, shouldValidate: true })}
+      />
+      <ListCard>
+        <FormGramsRow control={control} name="servingG" title="One serving" />
+        {method === 'ingredients' && (
+          <FormGramsRow
+            control={control}
+            name="batchWeightG"
+            title="Finished weight"
+            subtitle="Optional. Cooking can remove water."
+            placeholder="–"
+          />
+        )}
+      </ListCard>
+      {method === 'ingredients' ? (
+        <Section
+          title="Ingredients of the whole batch"
+          footnote="An ingredient with no estimate leaves the whole food unrated."
+        >
+          <DraftItemList
+            items={ingredients}
+            target="ingredients"
+            onChange={(items) => store.setState({ ingredients: items })}
+          />
+        </Section>
+      ) : (
+        <Section
+          title="In one serving"
+          footnote="Leave an amount empty if you do not know it, and type 0 if there is none."
+        >
+          <ListCard>
+            {SUBGROUPS.map((subgroup) => (
+              <FormGramsRow
+                key={subgroup}
+                control={control}
+                name={`amountsG.${subgroup}`}
+                title={SUBGROUP_LABELS[subgroup]}
+                placeholder="?"
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,145 @@
+import { useRouter } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Chip,
+  Column,
+  FieldError,
+  Icon,
+  IconButton,
+  ListCard,
+  ListRow,
+  Row,
+  spacing,
+  Touchable,
+} from '../../design-system';
+import { createFoodSnapshot, type Food } from '../../domain/foods/food';
+import { portionFieldSchema } from '../../domain/foods/portion';
+import { suggestFoods } from '../../domain/foods/search';
+import { getMatchedPortionText, replaceDraftItem, type DraftItem } from '../../domain/meals/draft';
+import { useFoodIndexGetter } from '../../hooks/foods/useFoods';
+import { IngredientFlags } from '../food/IngredientFlags';
+import { GramsPill } from '../shared/GramsPill';
+import { ItemEstimates } from './ItemEstimates';
+import { ItemHeading } from './ItemHeading';
+
+interface MatchOptionsProps {
+  label: string;
+  onMatch: (food: Food) => void;
+  onSearch: () => void;
+}
+
+function MatchOptions({ label, onMatch, onSearch }: MatchOptionsProps): ReactElement {
+  const index = useFoodIndexGetter()();
+  const suggestedFoods = useMemo(() => suggestFoods(index, label), [index, label]);
+  return (
+    <Row gap="sm" wrap>
+      {suggestedFoods.map((food) => (
+        <Chip
+          key={food.id}
+          emoji={food.emoji}
+          label={food.name}
+          aria-label={`Match ${label} to ${food.name}`}
+          onPress={() => onMatch(food)}
+        />
+      ))}
+      <Chip icon="magnify" label="Match food" aria-label={`Match food for ${label}`} onPress={onSearch} />
+    </Row>
+  );
+}
+
+interface DraftItemRowProps {
+  item: DraftItem;
+  target: DraftItemListProps['target'];
+  onChange: (item: DraftItem) => void;
+  onRemove: () => void;
+}
+
+function DraftItemRow({ item, target, onChange, onRemove }: DraftItemRowProps): ReactElement {
+  const router = useRouter();
+  const { id: itemId, label, food, portionText, isUncertain } = item;
+  const { data: portionG, error } = portionFieldSchema.safeParse(portionText);
+
+  function openSearch(): void {
+    router.push({ pathname: '/search', params: { target, itemId, query: label } });
+  }
+
+  function openItem(): void {
+    if (food) router.push({ pathname: '/food/[id]', params: { target, itemId, id: food.id } });
+    else openSearch();
+  }
+
+  function matchItem(match: Food): void {
+    const matchedPortionText = getMatchedPortionText(item, match.refServingG);
+    onChange({
+      ...item,
+      label: match.name,
+      food: createFoodSnapshot(match),
+      portionText: matchedPortionText,
+      isUncertain: false,
+    });
+  }
+
+  return (
+    <Column gap="sm" style={styles.item}>
+      <Row gap="xs">
+        <Touchable aria-label={`Edit ${label}`} onPress={openItem} style={styles.heading}>
+          <ItemHeading label={label} food={food} portionG={portionG} isUncertain={isUncertain} />
+        </Touchable>
+        <GramsPill
+          label={`Portion of ${label}`}
+          value={portionText}
+          isInvalid={portionG === undefined}
+          onChangeText={(text) => onChange({ ...item, portionText: text, isUncertain: false })}
+        />
+        <View style={styles.removeButton}>
+          <IconButton icon="close" size={18} color="secondary" label={`Remove ${label}`} onPress={onRemove} />
+        </View>
+      </Row>
+      <FieldError message={error?.issues[0]?.message} />
+      {food && portionG !== undefined && <ItemEstimates food={food} portionG={portionG} />}
+      {food ? (
+        <IngredientFlags flags={food.flags} />
+      ) : (
+        <MatchOptions label={label} onMatch={matchItem} onSearch={openSearch} />
+      )}
+    </Column>
+  );
+}
+
+interface DraftItemListProps {
+  items: DraftItem[];
+  /** Where the search and the amount sheet deliver their result. */
+  target: 'meal' | 'ingredients';
+  onChange: (items: DraftItem[]) => void;
+}
+
+/** The editable items of a meal, or the ingredients of a custom food. */
+export function DraftItemList({ items, target, onChange }: DraftItemListProps): ReactElement {
+  const router = useRouter();
+  return (
+    <ListCard>
+      {items.map((item) => (
+        <DraftItemRow
+          key={item.id}
+          item={item}
+          target={target}
+          onChange={(changedItem) => onChange(replaceDraftItem(items, changedItem))}
+          onRemove={() => onChange(items.filter(({ id }) => id !== item.id))}
+        />
+      ))}
+      <ListRow
+        leading={<Icon name="plus" color="action" />}
+        title={target === 'meal' ? 'Add food' : 'Add an ingredient'}
+        titleColor="action"
+        onPress={() => router.push({ pathname: '/search', params: { target } })}
+      />
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingVertical: spacing.md },
+  heading: { flex: 1 },
+  removeButton: { marginLeft: -spacing.xs, marginRight: -spacing.lg },
+});

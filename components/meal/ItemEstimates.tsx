@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Column, Row, spacing, Text } from '../../design-system';
+import type { FoodSnapshot } from '../../domain/foods/food';
+import { calculatePortionAmounts } from '../../domain/foods/portion';
+import { ratePortion } from '../../domain/foods/rating';
+import { formatAmount } from '../../domain/format';
+import { SUBGROUP_LABELS, SUBGROUPS, type Subgroup } from '../../domain/subgroups';
+import { RATING_BADGES } from '../shared/RatingBadge';
+
+/** Six columns need this much window width at the default text size. */
+const MIN_WIDTH_FOR_ONE_LINE = 360;
+
+/** The six estimates of one item. The subgroups over their cut-off take the colour of its rating. */
+export function ItemEstimates({ food, portionG }: { food: FoodSnapshot; portionG: number }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale >= MIN_WIDTH_FOR_ONE_LINE ? '16.66%' : '33.33%';
+  const amountsG = calculatePortionAmounts(food, portionG);
+  const { rating, subgroups } = ratePortion(food, portionG);
+
+  function formatEstimate(subgroup: Subgroup): string {
+    const amountG = amountsG[subgroup];
+    if (amountG === null) return 'unknown';
+    return amountG === 0 ? '0' : `${formatAmount(amountG)} g`;
+  }
+
+  return (
+    <Row
+      wrap
+      accessible
+      role="img"
+      aria-label={SUBGROUPS.map(
+        (subgroup) => `${SUBGROUP_LABELS[subgroup]} ${formatEstimate(subgroup)}`,
+      ).join(', ')}
+      style={styles.grid}
+    >
+      {SUBGROUPS.map((subgroup) => {
+        const amountColor = amountsG[subgroup] ? 'primary' : 'secondary';
+        return (
+          <Column key={subgroup} style={{ width: cellWidth }}>
+            <Text variant="micro" color="secondary" numberOfLines={1} isCompact>
+              {SUBGROUP_LABELS[subgroup]}
+            </Text>
+            <Text
+              variant={amountsG[subgroup] ? 'microStrong' : 'micro'}
+              color={subgroups.includes(subgroup) ? RATING_BADGES[rating].tone : amountColor}
+              numberOfLines={1}
+              isCompact
+            >
+              {formatEstimate(subgroup)}
+            </Text>
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { rowGap: spacing.xs } });

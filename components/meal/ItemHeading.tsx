@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Badge, Column, Row, Text } from '../../design-system';
+import type { FoodSnapshot } from '../../domain/foods/food';
+import { ratePortion } from '../../domain/foods/rating';
+import { FoodTile } from '../food/FoodTile';
+import { RATING_BADGES } from '../shared/RatingBadge';
+
+interface ItemHeadingProps {
+  label: string;
+  food: FoodSnapshot | null;
+  /** Undefined while the typed portion is invalid. */
+  portionG: number | undefined;
+  isUncertain?: boolean;
+}
+
+/** An item's emoji, name and rating. */
+export function ItemHeading({ label, food, portionG, isUncertain }: ItemHeadingProps): ReactElement {
+  const badge = food && portionG !== undefined ? RATING_BADGES[ratePortion(food, portionG).rating] : null;
+  return (
+    <Row gap="md">
+      <FoodTile food={food} />
+      <Column fill gap="xxs">
+        <Text variant="bodyStrong" numberOfLines={4}>
+          {label}
+        </Text>
+        <Row gap="xs" wrap>
+          {badge && (
+            <Text variant="caption" color={badge.tone}>
+              {badge.label}
+            </Text>
+          )}
+          {!food && <Badge label="No estimate" />}
+          {isUncertain && <Badge label="Check this" tone="action" />}
+        </Row>
+      </Column>
+    </Row>
+  );
+}

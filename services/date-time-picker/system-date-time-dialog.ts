@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+import { AndroidDateTimeDialog } from './AndroidDateTimeDialog';
+import { IosDateTimeDialog } from './IosDateTimeDialog';
+
+export const SystemDateTimeDialog = Platform.OS === 'android' ? AndroidDateTimeDialog : IosDateTimeDialog;
