@@ -115,9 +115,9 @@ export const HOT_DRINKS: FoodCategory = {
     },
     {
       id: 'hot-chocolate',
-      name: 'Hot chocolate',
+      name: 'Hot chocolate or chocolate milk',
       emoji: '☕',
-      aliases: ['hot cocoa', 'drinking chocolate', 'chocolate milk drink'],
+      aliases: ['hot chocolate', 'chocolate milk', 'hot cocoa', 'drinking chocolate', 'chocolate milk drink'],
       servingG: 250,
       measuresG: { cup: 250, mug: 300, glass: 250 },
       ingredientsG: { 'milk-semi-skimmed': 92, sugar: 6, 'cocoa-powder': 2 },

@@ -96,6 +96,8 @@ export const MEAT: FoodCategory = {
         'steak',
         'beef steak',
         'roast beef',
+        'corned beef',
+        'deli roast beef',
         'sirloin',
         'sirloin steak',
         'ribeye',

@@ -132,7 +132,7 @@ export const OTHER_VEGETABLES: FoodCategory = {
       id: 'olives',
       name: 'Olives',
       emoji: '🫒',
-      aliases: ['black olives', 'green olives', 'kalamata olives'],
+      aliases: ['black olives', 'green olives', 'kalamata olives', 'kalamata'],
       servingG: 30,
       measuresG: { piece: 4, tablespoon: 8.4 },
       cutoffGroup: 'other',

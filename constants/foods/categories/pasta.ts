@@ -47,6 +47,7 @@ export const PASTA: FoodCategory = {
         'orecchiette',
         'bucatini',
         'angel hair pasta',
+        'vermicelli',
         'pasta shells',
         'penne pasta',
         'lasagne sheets',

@@ -155,6 +155,8 @@ export const SNACKS: FoodCategory = {
         'butter cookies',
         'graham cracker crumbs',
         'ginger biscuits',
+        'oat biscuits',
+        'oatmeal cookies',
       ],
       servingG: 30,
       measuresG: { piece: 15, cup: 100 },

@@ -30,6 +30,7 @@ export const SWEETENERS: FoodCategory = {
         'simple syrup',
         'glucose syrup',
         'light corn syrup',
+        'corn syrup',
       ],
       servingG: 8,
       measuresG: { teaspoon: 4.2, cup: 200, cube: 2.3 },
