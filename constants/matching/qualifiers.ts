@@ -13,7 +13,7 @@ export const NEUTRAL_WORDS = `
   separated divided melted softened chilled cooled warmed heated reheated thawed defrosted frozen refrigerated
   fresh raw uncooked cooked precooked boiled steamed grilled broiled poached blanched roasted roast baked toasted
   seared sauteed microwaved charred chargrilled wilted cold cool warm lukewarm boiling room temperature
-  small medium large big little jumbo mini tiny huge size sized bite
+  small medium large big little jumbo mini tiny huge size sized
   piece slice chunk strip wedge half sprig floret spear portion serving
   organic natural pure plain regular ordinary normal standard classic original basic good best quality premium
   homemade prepared store bought shop prepackaged imported assorted favourite favorite unsalted salted
@@ -22,6 +22,8 @@ export const NEUTRAL_WORDS = `
 
 /** Phrases that a label can lose as a whole, although their single words can matter. */
 export const NEUTRAL_PHRASES = [
+  'bite size',
+  'bite sized',
   'to taste',
   'to serve',
   'to garnish',
@@ -72,5 +74,22 @@ export const NEUTRAL_PHRASES = [
   '100%',
 ];
 
-/** Words that are neutral only for a food whose category or name contains one of the `scope` words. */
-export const SCOPED_QUALIFIERS: readonly { scope: string; words: string }[] = [];
+/** Foods whose name looks like another food with a neutral word, but whose FODMAP content differs. */
+export const DISTINCT_FOOD_NAMES = [
+  'french toast',
+  'french onion',
+  'baked oats',
+  'baked oatmeal',
+  'baked ziti',
+  'baked pasta',
+  'baked rice',
+  'spanish rice',
+  'fried green tomato',
+  'black garlic',
+  'sweet bread',
+  'dry milk',
+  'soft cheese',
+  'chicken fried',
+  'cheese ball',
+  'chicken patty',
+];

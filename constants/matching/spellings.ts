@@ -6,7 +6,7 @@ const VARIANTS_BY_TERM: Record<string, string> = {
   brownie: 'brownies',
   calorie: 'calories',
   canned: 'tinned',
-  chilli: 'chili chile chilly',
+  chilli: 'chili chile chilly chilies chillies',
   chocolate: 'choc',
   cookie: 'cookies',
   decaf: 'decaffeinated decaff',
@@ -14,7 +14,10 @@ const VARIANTS_BY_TERM: Record<string, string> = {
   fillet: 'filet',
   flavour: 'flavor',
   flavoured: 'flavored',
+  // Onion greens are not green onions.
+  greens: 'greens',
   half: 'halves',
+
   hummus: 'houmous humous hommus hoummos',
   leaf: 'leaves',
   liquorice: 'licorice',

@@ -113,3 +113,29 @@ export const SIZE_BY_WORD: ReadonlyMap<string, 'small' | 'medium' | 'large'> = n
 
 /** The weight of each size relative to medium, for a food without its own measure. Model-labelled. */
 export const SIZE_FACTORS = { small: 0.7, medium: 1, large: 1.35 };
+
+/** The weight of one piece, by the last word of a label, for a food without that measure. Model-labelled. */
+export const PIECE_WEIGHTS_G: ReadonlyMap<string, number> = new Map(
+  Object.entries({
+    floret: 11,
+    nugget: 17,
+    finger: 28,
+    strip: 30,
+    tender: 40,
+    wing: 35,
+    wedge: 10,
+    leaf: 2,
+    slice: 25,
+  }),
+);
+
+/** Names whose meaning depends on the unit. `count` is a number with no unit. */
+export const LABELS_BY_UNIT: readonly { name: string; units: string[]; label: string }[] = [
+  { name: 'pepper', units: ['count', 'cup', 'slice', 'handful', 'pound'], label: 'bell pepper' },
+  { name: 'red pepper', units: ['teaspoon', 'pinch', 'dash'], label: 'red pepper flakes' },
+  { name: 'chilli', units: ['bowl', 'plate', 'can', 'serving'], label: 'chilli con carne' },
+  { name: 'chip', units: ['bag', 'package', 'handful'], label: 'potato chips' },
+  { name: 'cocoa', units: ['mug', 'glass'], label: 'hot cocoa' },
+  { name: 'squash', units: ['glass'], label: 'orange squash' },
+  { name: 'stock', units: ['cube'], label: 'stock cube' },
+];

@@ -16,6 +16,8 @@ export interface IndexedFood {
   food: Food;
   /** The terms of the name and of every alias. */
   terms: Set<string>;
+  /** The last term of the main part of each name: "cheese" and "cheddar". */
+  headTerms: Set<string>;
 }
 
 export interface FoodIndex {
@@ -23,7 +25,7 @@ export interface FoodIndex {
   namesByWord: SearchableMap<IndexedName[]>;
   /** The names by their terms joined without spaces, so that "corn starch" equals "cornstarch". */
   namesByKey: Map<string, IndexedName[]>;
-  /** The terms that end the main part of a name, such as "milk" and "chocolate". */
+  /** The head terms of all foods. */
   headTerms: Set<string>;
 }
 
@@ -43,9 +45,10 @@ export function createFoodIndex(foods: readonly Food[]): FoodIndex {
   const headTerms = new Set<string>();
 
   for (const food of foods) {
-    const entry: IndexedFood = { food, terms: new Set() };
+    const entry: IndexedFood = { food, terms: new Set(), headTerms: new Set() };
     [food.name, ...food.aliases].forEach((text, position) => {
       const words = splitWords(text);
+      if (words.length === 0) return;
       const terms = words.map(getTerm);
       const mainTermCount = /[,(]/.test(text) ? countMainTerms(text) : terms.length;
       const name: IndexedName = { entry, isAlias: position > 0, words, terms, mainTermCount };
@@ -55,7 +58,9 @@ export function createFoodIndex(foods: readonly Food[]): FoodIndex {
         namesByWord.set(word, appendName(namesByWord.get(word), name));
       }
       for (const term of terms) entry.terms.add(term);
-      headTerms.add(terms[mainTermCount - 1] ?? '');
+      const headTerm = terms[mainTermCount - 1] ?? '';
+      entry.headTerms.add(headTerm);
+      headTerms.add(headTerm);
     });
   }
   return { namesByWord: SearchableMap.from(namesByWord), namesByKey, headTerms };

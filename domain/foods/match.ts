@@ -1,75 +1,122 @@
 import type { Food } from './food';
 import { countMainTerms, type FoodIndex, type IndexedName } from './food-index';
-import { isNeutralForFood, isNeutralTerm, removeNeutralPhrases } from './qualifiers';
+import { hasDistinctFoodName, isNeutralForFood, isNeutralTerm, removeNeutralPhrases } from './qualifiers';
 import { correctTerm } from './spelling';
-import { splitTerms } from './terms';
+import { getTerm, splitWords } from './terms';
 
 /** Longer text is not the name of one food. */
 export const MAX_LABEL_LENGTH = 200;
 
-function isCustomName({ entry }: IndexedName): boolean {
-  return entry.food.source !== 'builtin';
+interface Label {
+  words: string[];
+  terms: string[];
+  /** The terms before the first comma or bracket. */
+  mainTerms: string[];
 }
 
-/** Picks among names that fit equally well: the user's own food, then a name over an alias. */
-function selectFood(names: readonly IndexedName[]): Food | null {
-  const preferredNames =
-    [names.filter(isCustomName), names.filter(({ isAlias }) => !isAlias)].find(({ length }) => length > 0) ??
-    names;
-  const [food, ...otherFoods] = new Set(preferredNames.map(({ entry }) => entry.food));
+function listNames(index: FoodIndex, terms: readonly string[]): IndexedName[] {
+  return index.namesByKey.get(terms.join('')) ?? [];
+}
+
+/** Returns the foods that have exactly these terms, in this order, as their name or an alias. */
+export function listFoodsByTerms(index: FoodIndex, terms: readonly string[]): Food[] {
+  return listNames(index, terms).map(({ entry }) => entry.food);
+}
+
+function namesOtherFood(index: FoodIndex, term: string, food: Food): boolean {
+  const foods = listFoodsByTerms(index, [term]);
+  return foods.length > 0 && !foods.includes(food);
+}
+
+/** "Chocolate milk" has the terms of "milk chocolate", but it ends in a different food. */
+function hasOtherHead(index: FoodIndex, name: IndexedName, { mainTerms }: Label): boolean {
+  const labelHead = mainTerms.filter((term) => name.terms.includes(term)).pop();
+  const nameHead = name.terms[name.mainTermCount - 1] ?? '';
+  if (labelHead === undefined || labelHead === nameHead) return false;
+  return namesOtherFood(index, labelHead, name.entry.food) && listNames(index, [nameHead]).length > 0;
+}
+
+/**
+ * Returns true if `term` is neutral for the food, or is used by one of its other names: the "cheese" of
+ * "aged gouda cheese". The "stew" of the alias "stew meat" does not count, because stew is another food.
+ */
+function isImpliedTerm(index: FoodIndex, term: string, { entry }: IndexedName): boolean {
+  if (isNeutralForFood(term, entry.food) || entry.headTerms.has(term)) return true;
+  return entry.terms.has(term) && !namesOtherFood(index, term, entry.food);
+}
+
+/** Returns the terms that remain after removing those of `name`, or null if one of them is missing. */
+function subtractName(terms: readonly string[], name: IndexedName): string[] | null {
+  if (!name.terms.every((term) => terms.includes(term))) return null;
+  const remainingTerms = [...terms];
+  for (const term of name.terms) {
+    const position = remainingTerms.indexOf(term);
+    if (position === -1) return null;
+    remainingTerms.splice(position, 1);
+  }
+  return remainingTerms;
+}
+
+/** Lists the longest names that `terms` contains in any order, when its other terms change nothing. */
+function listContainedNames(index: FoodIndex, terms: readonly string[]): IndexedName[] {
+  const candidates = new Set(terms.flatMap((term) => index.namesByWord.get(term) ?? []));
+  const names = [...candidates].filter((name) =>
+    subtractName(terms, name)?.every((term) => isImpliedTerm(index, term, name)),
+  );
+  const scoreName = (name: IndexedName): number =>
+    name.terms.length + terms.filter((term) => name.entry.terms.has(term) && !isNeutralTerm(term)).length;
+  const bestScore = Math.max(...names.map(scoreName));
+  return names.filter((name) => scoreName(name) === bestScore);
+}
+
+/** Picks the one food of `names`, or returns null if several foods fit equally well. */
+function selectFood(index: FoodIndex, names: readonly IndexedName[], label: Label): Food | null {
+  const preferences: ((name: IndexedName) => boolean)[] = [
+    ({ entry }) => entry.food.source !== 'builtin',
+    // The plural decides between "pepper" and "peppers".
+    ({ words }) => words.every((word) => label.words.includes(word)),
+    ({ isAlias }) => !isAlias,
+  ];
+  let remainingNames = names.filter((name) => !hasOtherHead(index, name, label));
+  for (const isPreferred of preferences) {
+    if (remainingNames.some(isPreferred)) remainingNames = remainingNames.filter(isPreferred);
+  }
+  const [food, ...otherFoods] = new Set(remainingNames.map(({ entry }) => entry.food));
   return food && otherFoods.length === 0 ? food : null;
 }
 
-/** Returns the food that has exactly these terms, in this order, as its name or an alias. */
-export function findFoodByTerms(index: FoodIndex, terms: readonly string[]): Food | null {
-  return terms.length === 0 ? null : selectFood(index.namesByKey.get(terms.join('')) ?? []);
-}
+function matchLabel(index: FoodIndex, label: Label): Food | null {
+  const exactFood = selectFood(index, listNames(index, label.terms), label);
+  if (exactFood) return exactFood;
 
-/** "Chocolate milk" has the terms of "milk chocolate", but its last term names another kind of food. */
-function hasOtherHead(index: FoodIndex, name: IndexedName, mainTerms: readonly string[]): boolean {
-  const sharedTerms = mainTerms.filter((term) => name.terms.includes(term));
-  const head = sharedTerms[sharedTerms.length - 1];
-  if (head === undefined || !index.headTerms.has(head)) return false;
-  return name.terms.slice(0, name.mainTermCount - 1).includes(head) && sharedTerms.length > 1;
-}
-
-/** Finds the name that accounts for most of `terms`, when every other term is neutral for its food. */
-function findFoodWithQualifiers(index: FoodIndex, terms: string[], mainTerms: string[]): Food | null {
-  const candidates = new Set(terms.flatMap((term) => index.namesByWord.get(term) ?? []));
-  const names = [...candidates].filter(
-    (name) =>
-      name.terms.every((term) => terms.includes(term)) &&
-      terms.every((term) => name.entry.terms.has(term) || isNeutralForFood(term, name.entry.food)) &&
-      !hasOtherHead(index, name, mainTerms),
+  const terms = removeNeutralPhrases(label.terms);
+  // Joining the terms also finds a name that is spaced differently: "chopped corn bread".
+  const respacedNames = listNames(
+    index,
+    terms.filter((term) => !isNeutralTerm(term)),
   );
-  const scoreName = (name: IndexedName): number =>
-    terms.filter((term) => name.entry.terms.has(term) && !isNeutralTerm(term)).length + name.terms.length;
-  const bestScore = Math.max(...names.map(scoreName));
-  return selectFood(names.filter((name) => scoreName(name) === bestScore));
-}
-
-function matchTerms(index: FoodIndex, labelTerms: string[], mainTermCount: number): Food | null {
-  const terms = removeNeutralPhrases(labelTerms);
-  return (
-    findFoodByTerms(index, labelTerms) ??
-    findFoodByTerms(index, terms) ??
-    findFoodWithQualifiers(index, terms, labelTerms.slice(0, mainTermCount)) ??
-    findFoodByTerms(
-      index,
-      terms.filter((term) => !isNeutralTerm(term)),
-    )
+  const containedNames = listContainedNames(index, terms);
+  const names = containedNames.length > 0 ? containedNames : respacedNames;
+  return selectFood(
+    index,
+    names.filter((name) => !hasDistinctFoodName(terms, name.terms)),
+    label,
   );
 }
 
-/** Returns the food that `label` names, or null if any of its words could mean a different food. */
-export function matchFood(index: FoodIndex, label: string): Food | null {
-  if (label.length > MAX_LABEL_LENGTH) return null;
-  const terms = splitTerms(label);
-  const mainTermCount = countMainTerms(label);
-  const food = matchTerms(index, terms, mainTermCount);
+/** Returns the food that `text` names, or null if any of its words could mean a different food. */
+export function matchFood(index: FoodIndex, text: string): Food | null {
+  if (text.length > MAX_LABEL_LENGTH) return null;
+  const words = splitWords(text);
+  const mainTermCount = countMainTerms(text);
+  const matchTerms = (terms: string[]): Food | null =>
+    matchLabel(index, { words, terms, mainTerms: terms.slice(0, mainTermCount) });
+
+  const terms = words.map(getTerm);
+  const food = matchTerms(terms);
   if (food) return food;
-
   const correctedTerms = terms.map((term) => correctTerm(index, term));
-  const hasCorrection = correctedTerms.some((term, position) => term !== terms[position]);
-  return hasCorrection ? matchTerms(index, correctedTerms, mainTermCount) : null;
+  return correctedTerms.some((term, position) => term !== terms[position])
+    ? matchTerms(correctedTerms)
+    : null;
 }

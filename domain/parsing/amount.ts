@@ -53,6 +53,10 @@ const UNIT_ADJECTIVES = [
   'fat',
 ];
 
+export function isMassUnit(unit: string | null): boolean {
+  return UNITS[unit ?? '']?.massG !== undefined;
+}
+
 /** Returns true for a unit with a fixed mass or volume. */
 export function isMeasurementUnit(unit: string | null): boolean {
   const definition = UNITS[unit ?? ''];

@@ -1,5 +1,6 @@
 import { isQualifierTerm } from '../foods/qualifiers';
 import {
+  isMassUnit,
   isMeasurementUnit,
   NO_AMOUNT,
   readAmount,
@@ -91,8 +92,12 @@ function findMeasurement(tokens: readonly Token[]): Measurement | null {
 function findStatedMass(notes: readonly Token[][]): IngredientLine['statedMass'] {
   for (const note of notes) {
     const measurement = readMeasurement(note, skipWords(note, 0, ['each', 'weighing']));
-    const isMass = ['gram', 'kilogram', 'ounce', 'pound'].includes(measurement?.value.unit ?? '');
-    if (measurement && isMass && ['', '/', 'each', 'total', 'in'].includes(getWord(note, measurement.end))) {
+
+    if (
+      measurement &&
+      isMassUnit(measurement.value.unit) &&
+      ['', '/', 'each', 'total', 'in'].includes(getWord(note, measurement.end))
+    ) {
       return { ...measurement.value, isPerPiece: note.some(({ word }) => word === 'each') };
     }
   }

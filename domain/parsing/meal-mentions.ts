@@ -5,6 +5,7 @@ import { isNeutralTerm, isQualifierTerm } from '../foods/qualifiers';
 import { matchFood, type FoodIndex } from '../foods/search';
 import { createTermSet } from '../foods/terms';
 import { NO_AMOUNT, type Amount } from './amount';
+import { resolveLabel } from './amount-label';
 import { splitPhrases, type Phrase } from './meal-phrases';
 import { DISH_TERMS, getLastTerm, matchTokens, mergePhrases } from './phrase-merging';
 import { getWord, joinTokens, type Token } from './tokens';
@@ -74,13 +75,8 @@ function findListedNames(index: FoodIndex, phrase: Phrase): Token[][] | null {
 
 function createMention(index: FoodIndex, tokens: readonly Token[], statedAmount: Amount | null): FoodMention {
   const amount = statedAmount ?? { ...NO_AMOUNT, size: SIZE_BY_WORD.get(getWord(tokens, 0)) ?? null };
-  const label = joinTokens(tokens);
-  const food = matchFood(index, label);
-  const isCanned = amount.unit === 'can' || amount.packageSize?.container === 'can';
-  const cannedFood = isCanned ? matchFood(index, `canned ${label}`) : null;
-  return cannedFood && cannedFood !== food
-    ? { label: `canned ${label}`, food: cannedFood, amount }
-    : { label, food, amount };
+  const label = resolveLabel(index, joinTokens(tokens), amount);
+  return { label, food: matchFood(index, label), amount };
 }
 
 function createMentions(index: FoodIndex, phrase: Phrase): FoodMention[] {

@@ -8,7 +8,7 @@ import {
   NEGATIONS,
   SMALL_AMOUNTS,
 } from '../../constants/matching/speech';
-import { findFoodByTerms } from '../foods/match';
+import { listFoodsByTerms } from '../foods/match';
 import { isQualifierTerm } from '../foods/qualifiers';
 import type { FoodIndex } from '../foods/search';
 import { splitWords } from '../foods/terms';
@@ -92,10 +92,10 @@ function findCompoundNameEnd(index: FoodIndex, tokens: readonly Token[], start: 
   return readLongest(tokens, start, (run) => {
     const terms = run.filter(isWordToken).map(({ term }) => term);
     if (terms.length < 2) return false;
-    const food = findFoodByTerms(index, terms);
-    if (terms.length === run.length) return food !== null || FIXED_NAME_TEXTS.has(joinWords(run));
+    const foods = listFoodsByTerms(index, terms);
+    if (terms.length === run.length) return foods.length > 0 || FIXED_NAME_TEXTS.has(joinWords(run));
     // Punctuation belongs to a name only if the food's own name has it: "chicken, soup" is two foods.
-    return food !== null && joinWords(splitTokens(food.name)) === joinWords(run);
+    return foods.some(({ name }) => joinWords(splitTokens(name)) === joinWords(run));
   })?.end;
 }
 

@@ -2,6 +2,7 @@ import type { Food } from '../foods/food';
 import { isNeutralTerm } from '../foods/qualifiers';
 import { matchFood, type FoodIndex } from '../foods/search';
 import { createTermSet, splitTerms } from '../foods/terms';
+import { resolveLabel } from '../parsing/amount-label';
 import type { IngredientLine } from '../parsing/ingredient-line';
 
 export interface IngredientMatch {
@@ -14,6 +15,8 @@ export interface IngredientMatch {
 const PRODUCT_CHANGE_TERMS = createTermSet('lactose gluten dairy wheat infused vegan flavoured fodmap');
 /** A note with one of these terms may add FODMAPs, or limit the part that is used. */
 const CONTENT_HINT_TERMS = createTermSet('garlic onion honey syrup part top');
+/** In a note, these terms say what the cook does, not what was bought: "potatoes, mashed". */
+const PREPARATION_TERMS = createTermSet('mashed fried whipped scrambled dried ground stewed pureed');
 /** After "A or B", these terms may belong to both alternatives: "corn or canola oil". */
 const SHARED_HEAD_TERMS =
   createTermSet(`oil stock broth juice flour sauce vinegar jelly jam powder paste puree
@@ -44,27 +47,29 @@ function matchName(index: FoodIndex, name: string): IngredientMatch | null {
   return food ? { food, isUncertain: false } : matchAlternatives(index, name);
 }
 
-/** Matches the line's name, unless a note such as "canned" or "green tops only" selects another food. */
-export function matchIngredient(index: FoodIndex, line: IngredientLine): IngredientMatch | null {
-  const match = matchName(index, line.name);
-  const isCanned = line.unit === 'can' || line.packageSize?.container === 'can';
-  const notes = isCanned ? ['canned', ...line.notes] : line.notes;
-  const notedFood = notes
-    .filter((note) => note === 'canned' || !splitTerms(note).every(isNeutralTerm))
-    .map((note) => matchFood(index, `${line.name}, ${note}`))
-    .find((food) => food && food !== match?.food);
-  if (notedFood) return { food: notedFood, isUncertain: false };
-  if (!match) return null;
-
-  const foodTerms = splitTerms([match.food.name, line.name].join(' '));
-  const noteTerms = line.notes.flatMap(splitTerms).filter((term) => !foodTerms.includes(term));
-  const mayDiffer = noteTerms.some((term) => PRODUCT_CHANGE_TERMS.has(term) || CONTENT_HINT_TERMS.has(term));
-  const isOtherProduct = line.notes
+/** Returns true if a note, other than an alternative such as "or oat milk", has one of `terms` that `food` lacks. */
+function hasNoteTerm({ notes }: IngredientLine, food: Food, terms: ReadonlySet<string>): boolean {
+  const foodTerms = splitTerms(food.name);
+  return notes
     .map(splitTerms)
     .some(
-      (terms) =>
-        terms[0] !== 'or' &&
-        terms.some((term) => PRODUCT_CHANGE_TERMS.has(term) && !foodTerms.includes(term)),
+      (noteTerms) =>
+        noteTerms[0] !== 'or' && noteTerms.some((term) => terms.has(term) && !foodTerms.includes(term)),
     );
-  return isOtherProduct ? null : { food: match.food, isUncertain: match.isUncertain || mayDiffer };
+}
+
+/** Matches the line's name, unless a note such as "canned" or "green tops only" selects another food. */
+export function matchIngredient(index: FoodIndex, line: IngredientLine): IngredientMatch | null {
+  const name = resolveLabel(index, line.name, line);
+  const match = matchName(index, name);
+  const notedFood = line.notes
+    .filter((note) => !splitTerms(note).every((term) => isNeutralTerm(term) || PREPARATION_TERMS.has(term)))
+    .map((note) => matchFood(index, `${note} ${name}`))
+    .find((food) => food && food !== match?.food);
+  if (notedFood) return { food: notedFood, isUncertain: false };
+  if (!match || hasNoteTerm(line, match.food, PRODUCT_CHANGE_TERMS)) return null;
+  return {
+    food: match.food,
+    isUncertain: match.isUncertain || hasNoteTerm(line, match.food, CONTENT_HINT_TERMS),
+  };
 }

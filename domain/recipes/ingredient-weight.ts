@@ -1,68 +1,77 @@
 import type { Food } from '../foods/food';
 import { createTermSet, splitTerms } from '../foods/terms';
-import { NO_AMOUNT } from '../parsing/amount';
+import { isMassUnit, NO_AMOUNT, type Amount } from '../parsing/amount';
 import type { IngredientLine } from '../parsing/ingredient-line';
-import { calculateWeight, getCookedWeightRatio, type Weight } from '../parsing/weight';
+import { calculateCookedWeight, calculateWeight, type Weight } from '../parsing/weight';
 
-/** The weights below are model-labelled. */
+// These weights and shares are model-labelled.
 const DRAINED_SHARE = 0.6;
 const UNSTATED_AMOUNT_G = 15;
-const JUICE_PER_FRUIT_G = 40;
-const ZEST_PER_FRUIT_G = 4;
+const WEIGHTS_PER_FRUIT_G = new Map([
+  ['juice', 45],
+  ['zest', 4],
+  ['rind', 4],
+  ['peel', 4],
+]);
 
 const COOKED_TERMS = createTermSet(
-  'cooked precooked boiled steamed leftover canned prepared microwave pouch fresh',
+  'cooked precooked boiled steamed leftover canned prepared microwave fresh ready',
 );
-const PULSE_TERMS = createTermSet('bean chickpea');
+const DRY_TERMS = createTermSet('dry dried uncooked raw soaked');
+const UNDRAINED_FOOD_IDS = ['baked-beans', 'refried-beans', 'tomatoes-canned'];
 
-function weighAsWritten(food: Food | null, line: IngredientLine, servings: number): Weight {
-  const { quantity, unit, statedMass, name, notes } = line;
-  if (statedMass && !line.packageSize && !['gram', 'kilogram', 'ounce', 'pound'].includes(unit ?? '')) {
-    const pieceCount = statedMass.isPerPiece ? (quantity ?? 1) : 1;
-    return calculateWeight(food, {
-      ...NO_AMOUNT,
-      unit: statedMass.unit,
-      quantity: statedMass.quantity * pieceCount,
-    });
-  }
-  if (quantity === null && unit === null) {
-    const { weightG: servingG } = calculateWeight(food, NO_AMOUNT);
-    const isSideDish = notes.some((note) => /\bserv(e|ing)\b/i.test(note));
-    return {
-      weightG: isSideDish ? servingG * servings : Math.min(servingG, UNSTATED_AMOUNT_G),
-      isGuessed: true,
-    };
-  }
-  const fruitPart = /\b(juice|zest|rind|peel)$/i.exec(name)?.[0].toLowerCase();
-  if (fruitPart && quantity !== null && unit === null && !line.packageSize) {
-    return {
-      weightG: quantity * (fruitPart === 'juice' ? JUICE_PER_FRUIT_G : ZEST_PER_FRUIT_G),
-      isGuessed: true,
-    };
-  }
-  return calculateWeight(food, line);
+/** Prefers a stated mass, such as the 65 g of "1/2 cup (65 g) flour", to a volume or a count. */
+function getMostExactAmount(line: IngredientLine): Amount {
+  const { quantity, unit, packageSize, statedMass } = line;
+  if (!statedMass || packageSize || isMassUnit(unit)) return line;
+  const pieceCount = statedMass.isPerPiece ? (quantity ?? 1) : 1;
+  const isContainer = unit === 'can' || unit === 'jar';
+  return isContainer
+    ? { ...NO_AMOUNT, quantity, packageSize: { ...statedMass, container: unit } }
+    : { ...NO_AMOUNT, unit: statedMass.unit, quantity: statedMass.quantity * pieceCount };
+}
+
+/** Guesses the weight of "salt to taste" or "rice, to serve". */
+function weighUnstatedAmount(food: Food | null, { name, notes }: IngredientLine, servings: number): Weight {
+  const { weightG: servingG } = calculateWeight(food, NO_AMOUNT, name);
+  const isSideDish = notes.some((note) => /\bserv(e|ing)\b/i.test(note));
+  // A seasoning's serving is so small that the guess is not worth the user's attention.
+  const isGuessed = servingG > 2;
+  return { weightG: isSideDish ? servingG * servings : Math.min(servingG, UNSTATED_AMOUNT_G), isGuessed };
+}
+
+/** A can's label states the weight with its liquid, but the catalogue's values are for the drained food. */
+function isDrained(food: Food, { notes }: IngredientLine, { packageSize }: Amount): boolean {
+  const noteText = notes.join(' ').toLowerCase();
+  const isCan = packageSize?.container === 'can' || packageSize?.container === 'jar';
+  if (!isCan || noteText.includes('drained weight') || UNDRAINED_FOOD_IDS.includes(food.id)) return false;
+  return /\bdrained\b/.test(noteText) || food.category === 'Pulses and soya';
+}
+
+/**
+ * Recipes weigh grains dry, and a note such as "cooked al dente" says what to do with that dry weight.
+ * Beans that are also sold in cans are dry only if the line says so.
+ */
+function isWeighedDry(food: Food, { name, notes }: IngredientLine, { packageSize }: Amount): boolean {
+  const nameTerms = splitTerms(name);
+  if (packageSize?.container === 'can' || nameTerms.some((term) => COOKED_TERMS.has(term))) return false;
+  const isSoldInCans = food.measures.some(({ unit }) => unit === 'can');
+  return !isSoldInCans || [...nameTerms, ...notes.flatMap(splitTerms)].some((term) => DRY_TERMS.has(term));
 }
 
 /** Returns the weight of the line's food in the whole recipe, in the state that the food's values describe. */
 export function weighIngredient(food: Food | null, line: IngredientLine, servings: number): Weight {
-  const { weightG, isGuessed } = weighAsWritten(food, line, servings);
-  if (!food || (line.quantity === null && line.unit === null)) return { weightG, isGuessed };
+  const amount = getMostExactAmount(line);
+  const { quantity, unit, packageSize } = amount;
+  if (quantity === null && unit === null) return weighUnstatedAmount(food, line, servings);
 
-  const noteText = line.notes.join(' ').toLowerCase();
-  const container = line.packageSize?.container;
-  if (container === 'can' || container === 'jar') {
-    const isPulse = splitTerms(`${food.name} ${line.name}`).some(
-      (term) => PULSE_TERMS.has(term) || term === 'lentil',
-    );
-    const isDrained = /\bdrained\b/.test(noteText) || (isPulse && !/baked|refried/i.test(food.name));
-    const hasNetWeight = isDrained && !noteText.includes('drained weight');
-    return { weightG: hasNetWeight ? weightG * DRAINED_SHARE : weightG, isGuessed };
-  }
+  const perFruitG = WEIGHTS_PER_FRUIT_G.get(splitTerms(line.name).pop() ?? '');
+  if (perFruitG && unit === null && !packageSize)
+    return { weightG: (quantity ?? 1) * perFruitG, isGuessed: true };
 
-  // Recipes weigh grains and pulses dry. "Pasta, cooked" in a note says what to do with the dry weight.
-  const ratio = getCookedWeightRatio(food);
-  const isCooked = line.unit === 'can' || splitTerms(line.name).some((term) => COOKED_TERMS.has(term));
-  if (ratio === null || isCooked) return { weightG, isGuessed };
-  const isMass = ['gram', 'kilogram', 'ounce', 'pound'].includes(line.packageSize?.unit ?? line.unit ?? '');
-  return { weightG: weightG * ratio, isGuessed: isGuessed || !isMass };
+  const cookedWeight = food && isWeighedDry(food, line, amount) ? calculateCookedWeight(food, amount) : null;
+  const weight = cookedWeight ?? calculateWeight(food, amount, line.name);
+  return food && isDrained(food, line, amount)
+    ? { ...weight, weightG: weight.weightG * DRAINED_SHARE }
+    : weight;
 }

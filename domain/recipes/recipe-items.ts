@@ -29,20 +29,20 @@ function removeInlineHeading(text: string): string {
 /** Splits "salt and pepper" or "blueberries, raspberries and grapes" into one line for each food. */
 function splitFoodList(index: FoodIndex, text: string): IngredientLine[] {
   const line = parseIngredientLine(text);
+  const splitNames = (part: string): string[] => part.split(/\band\b|&/i).map((name) => name.trim());
+  const nameFoods = splitNames(line.name).map((name) => matchFood(index, name));
+  const wholeFood = matchFood(index, line.name);
+  // "Macaroni and cheese" is a food that neither of its parts names.
+  if (nameFoods.includes(null) || (wholeFood && !nameFoods.includes(wholeFood))) return [line];
+
   const hasAmount = line.quantity !== null || line.unit !== null;
-  const parts = [line.name, ...(hasAmount ? [] : line.notes)].flatMap((part) => part.split(/\band\b|&/i));
-  const names = parts.map((part) => part.trim()).filter((part) => matchFood(index, part));
-  const nameParts = line.name.split(/\band\b|&/i).map((part) => part.trim());
-  if (
-    names.length < 2 ||
-    (matchFood(index, line.name) && nameParts.length > 1) ||
-    !nameParts.every((part) => names.includes(part))
-  ) {
-    return [line];
-  }
-  const quantity =
-    line.quantity !== null && !/\beach\b/i.test(text) ? line.quantity / names.length : line.quantity;
-  const notes = line.notes.filter((note) => !names.some((name) => note.includes(name)));
+  const listedNames = hasAmount
+    ? []
+    : line.notes.flatMap(splitNames).filter((name) => matchFood(index, name));
+  const names = [...splitNames(line.name), ...listedNames];
+  if (names.length === 1) return [line];
+  const quantity = line.quantity && line.quantity / (/\beach\b/i.test(text) ? 1 : names.length);
+  const notes = line.notes.filter((note) => !listedNames.some((name) => note.includes(name)));
   return names.map((name) => ({ ...line, name, quantity, notes, statedMass: null }));
 }
 

@@ -1,0 +1,186 @@
+interface ScopedQualifiers {
+  /** Food ids and category names, separated by semicolons. */
+  scope: string;
+  words: string;
+}
+
+const FRUIT = 'Fruit; Berries and citrus';
+const VEGETABLES =
+  'Leaves and cabbages; Root vegetables; Vegetables; garlic; onion; shallot; leek; spring-onion; tomato; tomatoes-cherry';
+const PLAIN_MEAT = 'chicken-breast; chicken-thigh; turkey; beef-steak; beef-mince; pork; lamb';
+const MEAT = `${PLAIN_MEAT}; bacon; ham; sausage; salami`;
+const BEANS = 'black-beans; black-eyed-peas; white-beans; pinto-beans; soybeans';
+const RICE = 'rice-white-cooked; rice-brown-cooked';
+const PASTA =
+  'pasta-wheat-cooked; pasta-wholemeal-cooked; pasta-gluten-free-cooked; noodles-wheat-cooked; rice-noodles-cooked';
+
+/**
+ * Words that are neutral for some foods only. "Dried" changes nothing for a herb, but concentrates a fruit.
+ * A food with the word in its own name always wins, so "green" does not turn a green onion into an onion.
+ * Model-labelled.
+ */
+export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
+  {
+    scope: `${FRUIT}; ${VEGETABLES}`,
+    words: `whole ripe firm soft young new baby petite tender crisp crunchy juicy sweet long round fat heirloom
+      red yellow white purple black brown golden pink dark mixed mashed pureed stewed caramelized caramelised
+      oven stir pan flesh segment matchstick baton cube english italian spanish french japanese asian`,
+  },
+  {
+    scope: `${VEGETABLES}; egg; egg-yolk-or-white; tofu-firm; tempeh; halloumi; paneer; bacon; sausage; ham; beef-steak; beef-mince; salmon`,
+    words: 'fried',
+  },
+  { scope: 'Leaves and cabbages; Herbs', words: 'leaf green head heart curly flat stem stalk' },
+  {
+    scope:
+      'spring-onion; apple; pear; grapes; olives; asparagus; peas; courgette; chilli; tomato; cucumber; celery; kiwi; lentils-boiled; lentils-canned; split-peas; pumpkin-seeds; sweet-spices',
+    words: 'green',
+  },
+  {
+    scope:
+      'carrot; green-beans; peas; mushrooms; asparagus; spinach; potato; beetroot; bamboo-shoots; water-chestnuts; olives; artichoke; pumpkin; chilli; mixed-vegetables; capers; pepper-red',
+    words: 'canned jarred',
+  },
+  {
+    scope: 'apple',
+    words: 'delicious honeycrisp braeburn cox mcintosh fuji gala granny smith tart baking cooking dessert',
+  },
+  { scope: 'pear', words: 'bosc anjou bartlett conference comice williams' },
+  {
+    scope: 'lemon; lime; orange; grapefruit; citrus-zest',
+    words: 'navel valencia blood meyer key ruby unwaxed wheel twist',
+  },
+  {
+    scope: 'tomato; tomatoes-canned',
+    words: 'roma plum vine ripened beefsteak beef san marzano whole italian petite fire',
+  },
+  {
+    scope: 'potato; sweet-potato',
+    words:
+      'russet yukon gold idaho maris piper king edward desiree charlotte fingerling waxy floury starchy baking bliss jersey royal',
+  },
+  { scope: 'onion', words: 'vidalia pearl bermuda walla maui cooking' },
+  { scope: 'garlic', words: 'clove head  bulb pressed' },
+  { scope: 'ginger; turmeric', words: 'root ground dried powder powdered thumb knob' },
+  { scope: 'cucumber', words: 'kirby persian hothouse lebanese' },
+  { scope: 'courgette', words: 'summer' },
+  { scope: 'celery', words: 'stalk rib stick heart leaf' },
+  { scope: 'mushrooms', words: 'cap cup closed flat field' },
+  { scope: 'olives', words: 'kalamata nicoise greek cured oil brine' },
+  { scope: 'radish', words: 'oriental' },
+  { scope: 'pepper-red; pepper-green', words: 'bell orange' },
+  { scope: 'sweetcorn; sweetcorn-canned', words: 'kernel ear cob yellow white sweet whole bicolor' },
+  {
+    scope: 'chilli; chilli-dried',
+    words:
+      'hot mild pepper thai birds eye serrano habanero poblano anaheim fresno ancho guajillo arbol kashmiri red',
+  },
+  { scope: 'Dried and canned fruit', words: 'dried soft golden dark whole sweetened' },
+  { scope: 'Pulses and soya', words: 'whole red brown yellow' },
+  {
+    scope: `${BEANS}; kidney-beans-boiled; chickpeas-boiled; lentils-boiled; split-peas`,
+    words: 'dried dry soaked split',
+  },
+  {
+    scope: `${BEANS}; baked-beans; refried-beans; broad-beans; coconut-milk; milk-evaporated; milk-condensed`,
+    words: 'canned',
+  },
+  { scope: 'blackberries; blueberries; raspberries; strawberries; mushrooms', words: 'wild' },
+  {
+    scope: 'Nuts and seeds',
+    words: 'whole dry ground hulled black white golden brown nut kernel smooth crunchy creamy chunky spanish',
+  },
+  {
+    scope: RICE,
+    words:
+      'long short grain grained basmati jasmine arborio sticky thai instant quick cooking minute parboiled converted dry microwave',
+  },
+  {
+    scope: PASTA,
+    words: 'pasta noodle dried dry italian elbow wide broad flat long short durum shell tube sheet shape',
+  },
+  { scope: 'Grains and pasta; oats', words: 'dry dried instant quick cooking rolled old fashioned yellow' },
+  {
+    scope: 'Flour and baking',
+    words:
+      'bleached enriched strong stone ground yellow white dry dried active instant dutch process processed dark',
+  },
+  {
+    scope: 'Bread',
+    words: 'crusty soft stale day old dry dried french italian country rustic sandwich loaf style artisan',
+  },
+  { scope: 'Breakfast cereals', words: 'cereal breakfast' },
+  {
+    scope:
+      'Milk, cream and yoghurt; Cheese; Dairy alternatives; mayonnaise; margarine; salad-dressing; vinaigrette',
+    words: 'light lite whole style',
+  },
+  { scope: 'Dairy alternatives; yoghurt-lactose-free', words: 'vanilla' },
+  { scope: 'cream-double; cream-single', words: 'whipped pouring' },
+  {
+    scope: 'Cheese',
+    words:
+      'cheese sharp mild mature aged vintage strong smoked white yellow soft hard italian french greek swiss ball block',
+  },
+  { scope: 'egg; egg-yolk-or-white', words: 'whole hard soft hen duck goose quail brown' },
+  {
+    scope: `${MEAT}; Fish and seafood`,
+    words: `whole lean meat fillet steak cutlet chop loin tenderloin smoked unsmoked cured oven pan wild farmed baby
+      young center centre deli luncheon lunch`,
+  },
+  {
+    scope: PLAIN_MEAT,
+    words: `roast ground mince breast thigh leg wing drumstick shoulder shank rib rack belly butt boston neck flank skirt chuck
+      round top bottom eye blade sirloin rump brisket short joint stewing braising frying rotisserie white dark petite patty`,
+  },
+  {
+    scope: 'bacon; ham; sausage; salami',
+    words:
+      'streaky back crispy rasher link patty pork beef turkey chicken italian spanish hot spicy mild sweet dry',
+  },
+  {
+    scope: 'Fish and seafood',
+    words: 'fish canned sea king tiger atlantic pacific pink red black white tail',
+  },
+  { scope: 'Herbs; Spices; chives', words: 'dried dry ground whole powder powdered leaf spice herb' },
+  { scope: 'Herbs', words: 'italian thai sweet mexican french greek young' },
+  {
+    scope: 'Spices',
+    words: 'seed pod stick berry smoked sweet hot mild spanish hungarian black white yellow brown pink',
+  },
+  { scope: 'salt', words: 'sea kosher table rock flaky flake himalayan iodized maldon' },
+  {
+    scope: 'Oils and fats',
+    words:
+      'virgin light mild neutral refined unrefined pressed dark asian cooking frying soft sweet stick tub',
+  },
+  {
+    scope: 'Condiments; Sauces, stocks and dips',
+    words: 'light dark mild hot spicy asian chinese japanese thai chunky smooth creamy jarred bottled canned',
+  },
+  {
+    scope: 'mustard',
+    words: 'whole grain grainy wholegrain yellow brown english french american dry ground powder stone',
+  },
+  { scope: 'vinegar; balsamic-vinegar', words: 'aged distilled white red seasoned' },
+  {
+    scope: 'stock; stock-cube; gravy',
+    words: 'chicken beef vegetable turkey fish lamb veal pork brown rich instant',
+  },
+  { scope: 'salad-dressing', words: 'salad' },
+  { scope: 'Sugars and spreads', words: 'light dark soft golden white granulated cane runny clear liquid' },
+  {
+    scope: 'coffee; tea-black; latte; tea-with-milk; tea-peppermint; tea-chamomile',
+    words: 'hot iced brewed instant decaf strong weak leaf reconstituted',
+  },
+  { scope: 'water', words: 'hot iced ice filtered tap bottled still sparkling carbonated mineral' },
+  {
+    scope: 'apple-juice; orange-juice; cola; cola-diet; fruit-drink; energy-drink',
+    words: 'canned bottled drink',
+  },
+  { scope: 'Alcohol', words: 'dry light table draught draft' },
+  {
+    scope: 'Soups, salads and sides; Main dishes; Breakfasts and sandwiches',
+    words: 'hot restaurant takeaway takeout side double whole',
+  },
+];
