@@ -61,7 +61,7 @@ export const CATALOG_SYNONYMS: [pattern: RegExp, replacement: string][] = [
   [/^milk fermented\b.*\bculture$/, 'kefir'],
   [/^ricotta (?:whey )?cheese$/, 'ricotta'],
   [/\bgrape must\b/, 'grape juice'],
-  [/^(?:yellow |brown |black )?mustard (?:seed|flour|powder|bran)$/, 'mustard'],
+  [/^(?:yellow |brown |black )?mustard (?:seed|flour|powder|bran)$/, 'mustard powder'],
   [
     new RegExp(
       `^(?:(?:mature|mild|vintage|buffalo|white) )*(${LOW_LACTOSE_CHEESES})(?: hard| soft)?(?: cheese)?$`,

@@ -21,7 +21,7 @@ function isValidUpcE(digits: string): boolean {
 }
 
 /** Pads as Open Food Facts does: to 8 digits when the significant digits fit, otherwise to 13. */
-export function normalizeBarcode(digits: string): string {
+function normalizeBarcode(digits: string): string {
   const significantDigits = digits.replace(/^0+/, '');
   return significantDigits.padStart(significantDigits.length <= 8 ? 8 : 13, '0');
 }

@@ -96,6 +96,10 @@ function findFodmapFreeComposition(name: string): IngredientComposition | null {
 }
 
 function findSingleComposition(index: FoodIndex, name: string): IngredientComposition | null {
+  // Gluten-free oats are oats, but gluten-free flour is not the catalogue's flour.
+  const glutenFreeFood = name.includes('gluten free') ? matchFood(index, name) : null;
+  if (glutenFreeFood) return createFoodComposition(glutenFreeFood);
+
   const terms = listSignificantTerms(name);
   return (
     findFodmapFreeComposition(name) ??
