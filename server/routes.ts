@@ -10,8 +10,8 @@ import { parseMealText } from '../domain/parsing/meal-text';
 import { ApiError } from './api-error';
 import { createLimitedRunner } from './concurrency-limit';
 import type { ServerConfig } from './config';
-import { createRecipeExtractor } from './recipe/extract';
-import { fetchPage, type PageAgentOptions } from './recipe/fetch-page';
+import type { PageAgentOptions } from './recipe/fetch-page';
+import { createRecipeImporter } from './recipe/import-recipe';
 import { isJpeg } from './recognition/jpeg';
 import { recognizeFoods } from './recognition/ollama';
 import { limitBodySize, readJsonBody } from './request-body';
@@ -21,7 +21,7 @@ const MAX_JSON_BYTES = 32 * 1024;
 const MAX_CONCURRENT_PAGES = 128;
 const MAX_CONCURRENT_PHOTOS = 4;
 /** Each is shorter than the app's timeout for the route, so that the app receives the cause. */
-const DEFAULT_TIMEOUTS_MS = { page: 10_000, ollama: 18_000, usda: 6000 };
+export const DEFAULT_TIMEOUTS_MS = { page: 10_000, ollama: 18_000, usda: 6000 };
 
 /** What tests and benchmarks replace. No environment variable can change these. */
 export interface RouteOverrides {
@@ -32,6 +32,7 @@ export interface RouteOverrides {
 export function createRoutes({ ollama, usda }: ServerConfig, overrides: RouteOverrides): Hono {
   const timeoutsMs = { ...DEFAULT_TIMEOUTS_MS, ...overrides.timeoutsMs };
   const foodIndex = createFoodIndex(BUILTIN_FOODS);
+  const importRecipe = createRecipeImporter(timeoutsMs.page, overrides.pageAgentOptions);
   const runPageTask = createLimitedRunner(MAX_CONCURRENT_PAGES);
   const runPhotoTask = createLimitedRunner(MAX_CONCURRENT_PHOTOS);
   const limitJsonSize = limitBodySize(MAX_JSON_BYTES, 'body_too_large');
@@ -60,19 +61,7 @@ export function createRoutes({ ollama, usda }: ServerConfig, overrides: RouteOve
       recipeRequestSchema,
       () => new ApiError('invalid_url', 'url must be an http or https URL'),
     );
-    const extractor = createRecipeExtractor();
-    await runPageTask(() =>
-      fetchPage({
-        url,
-        agentOptions: overrides.pageAgentOptions,
-        timeoutMs: timeoutsMs.page,
-        signal: context.req.raw.signal,
-        onText: extractor.write,
-      }),
-    );
-    const recipe = extractor.end();
-    if (recipe === null) throw new ApiError('recipe_not_found', 'page has no ingredient list');
-    return context.json(recipe);
+    return context.json(await runPageTask(() => importRecipe(url, context.req.raw.signal)));
   });
 
   routes.post(API_PATHS.recognize, limitBodySize(MAX_PHOTO_BYTES, 'photo_too_large'), async (context) => {

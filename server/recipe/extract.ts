@@ -54,7 +54,8 @@ function isMarkupIncomplete(markedUp: readonly string[], visible: readonly strin
 
 /** Prefers JSON-LD, then microdata, then the visible text. */
 function combineSources(jsonLd: RecipeFields | undefined, root: PageElement): ImportedRecipe | null {
-  const markupSources = [jsonLd ?? [], readMicrodataRecipe(root)].flat();
+  const isJsonLdSufficient = jsonLd !== undefined && hasIngredients(jsonLd) && jsonLd.yields.length > 0;
+  const markupSources = isJsonLdSufficient ? [jsonLd] : [jsonLd ?? [], readMicrodataRecipe(root)].flat();
   const visible = readVisibleRecipe(root);
   const markedUp = markupSources.find(hasIngredients)?.ingredients;
   const ingredients =
@@ -73,7 +74,7 @@ function combineSources(jsonLd: RecipeFields | undefined, root: PageElement): Im
   };
 }
 
-/** Creates an extractor for a page that arrives in chunks, so that the whole page is never in memory. */
+/** Creates an extractor that takes a page in chunks, so that the caller can yield between them. */
 export function createRecipeExtractor(): RecipeExtractor {
   let jsonLd: RecipeFields | undefined;
   const parser = createPageParser((json) => {

@@ -1,4 +1,4 @@
-import { cleanRecipeFields, hasIngredients, type RecipeFields } from './recipe-fields';
+import { cleanRecipeFields, hasIngredients, MAX_INGREDIENT_COUNT, type RecipeFields } from './recipe-fields';
 import { splitLines } from './text';
 
 const MAX_SEARCH_DEPTH = 6;
@@ -30,7 +30,10 @@ function listTexts(value: unknown, depth = 0): string[] {
   if (typeof value === 'string' || typeof value === 'number') return [String(value)];
   if (!isJsonObject(value) || depth > MAX_SEARCH_DEPTH) return [];
   const children = Array.isArray(value) ? value : (value.itemListElement ?? value.item);
-  if (children !== undefined) return [children].flat().flatMap((child) => listTexts(child, depth + 1));
+  if (Array.isArray(children)) {
+    return children.slice(0, MAX_INGREDIENT_COUNT).flatMap((child) => listTexts(child, depth + 1));
+  }
+  if (children !== undefined) return listTexts(children, depth + 1);
   const parts = [value.value ?? value.minValue, value.unitText, value.name ?? value.text];
   return [listTexts(parts, depth + 1).join(' ')];
 }

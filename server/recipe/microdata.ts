@@ -1,6 +1,6 @@
 import { listLines } from './page-lines';
 import type { PageElement } from './page-parser';
-import { cleanRecipeFields, hasIngredients, type RecipeFields } from './recipe-fields';
+import { cleanRecipeFields, hasIngredients, MAX_INGREDIENT_COUNT, type RecipeFields } from './recipe-fields';
 
 const MAX_RECIPE_COUNT = 10;
 const RECIPE_TYPE_PATTERN = /\/recipe\b/i;
@@ -28,7 +28,7 @@ function findProperties(scope: PageElement, namePattern: RegExp): PageElement[] 
     scope,
     ({ itemprop }) => itemprop !== undefined && namePattern.test(itemprop),
     ({ itemtype }) => itemtype !== undefined && scope.itemtype !== undefined,
-  );
+  ).slice(0, MAX_INGREDIENT_COUNT);
 }
 
 function readLines(element: PageElement): string[] {

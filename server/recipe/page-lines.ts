@@ -13,6 +13,7 @@ const ROW_TAGS = new Set(['div', 'dl']);
 const CONTROL_TAGS = new Set(['button', 'nav']);
 const CELL_TAGS = new Set(['td', 'th']);
 const EMPHASIS_TAGS = new Set(['b', 'strong', 'u', 'th']);
+const COMMENT_CLASS_PATTERN = /(?:^| )comment-?list(?: |$)/;
 const HEADING_TAG_PATTERN = /^(?:h[1-6]|dt|legend|caption|summary)$/;
 
 /** One line of a page, as a browser would break it. */
@@ -32,6 +33,10 @@ interface LineContext extends Omit<PageLine, 'text'> {
 }
 
 const ROOT_CONTEXT: LineContext = { isHeading: false, list: null, selector: '', isSingleLine: false };
+
+function isOutsideArticle({ tagName, id, class: className = '' }: PageElement): boolean {
+  return CONTROL_TAGS.has(tagName) || id === 'comments' || COMMENT_CLASS_PATTERN.test(className);
+}
 
 function getSelector(element: PageElement): string {
   return `${element.tagName}.${element.class?.trim().split(' ', 1)[0] ?? ''}`;
@@ -64,6 +69,11 @@ export function listLines(root: PageElement): PageLine[] {
     lines.splice(-2, 2, { text: cells.map(({ text }) => text).join(' '), isHeading: false, list, selector });
   }
 
+  function addSeparator(breaksLine: boolean, isWordBoundary: boolean): void {
+    if (breaksLine) endLine();
+    else if (isWordBoundary) markup += ' ';
+  }
+
   function visitText(text: string, context: LineContext): void {
     markup += text;
     if (text === ' ' || text === '&nbsp;') return;
@@ -73,7 +83,7 @@ export function listLines(root: PageElement): PageLine[] {
 
   function visitElement(element: PageElement, parent: LineContext): void {
     const { tagName } = element;
-    if (CONTROL_TAGS.has(tagName) || lines.length >= MAX_LINE_COUNT) return;
+    if (isOutsideArticle(element) || lines.length >= MAX_LINE_COUNT) return;
     const isList = LIST_TAGS.has(tagName);
     const isItem = tagName === 'li' || tagName === 'tr';
     const isBlock = BLOCK_TAGS.has(tagName);
@@ -85,18 +95,15 @@ export function listLines(root: PageElement): PageLine[] {
       selector: breaksLine ? getSelector(element) : parent.selector,
       isSingleLine: isItem || parent.isSingleLine,
     };
-    const addSeparator = (): void => {
-      if (breaksLine) endLine();
-      else if (isBlock || CELL_TAGS.has(tagName)) markup += ' ';
-    };
+    const isWordBoundary = isBlock || CELL_TAGS.has(tagName);
 
-    addSeparator();
+    addSeparator(breaksLine, isWordBoundary);
     const startIndex = lines.length;
     for (const child of element.children) {
       if (typeof child === 'string') visitText(child, context);
       else visitElement(child, context);
     }
-    addSeparator();
+    addSeparator(breaksLine, isWordBoundary);
     if (ROW_TAGS.has(tagName) && lines.length === startIndex + 2) joinSplitRow(context);
   }
 

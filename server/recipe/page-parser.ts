@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 
 /** Limits on what one page can make the server hold. Real recipe pages stay well under them. */
-const MAX_ELEMENT_COUNT = 50_000;
+const MAX_NODE_COUNT = 60_000;
 const MAX_TREE_DEPTH = 200;
 const MAX_TEXT_LENGTH = 500_000;
 const MAX_JSON_LD_LENGTH = 1_000_000;
@@ -37,12 +37,15 @@ export function createPageParser(onJsonLd: (json: string) => void): PageParser {
   const root: PageElement = { tagName: 'root', children: [] };
   const openElements: PageElement[] = [];
   let currentElement = root;
-  let elementCount = 0;
+  let nodeCount = 0;
   let textLength = 0;
+  let jsonLdLength = 0;
   let jsonLd = '';
   let isStopped = false;
 
-  function stopParsing(): void {
+  function countNode(): void {
+    nodeCount += 1;
+    if (nodeCount < MAX_NODE_COUNT) return;
     isStopped = true;
     parser.pause();
   }
@@ -58,23 +61,24 @@ export function createPageParser(onJsonLd: (json: string) => void): PageParser {
         if (!NON_CONTENT_TAGS.has(tagName)) appendChild(element);
         openElements.push(currentElement);
         currentElement = element;
-        elementCount += 1;
-        if (elementCount >= MAX_ELEMENT_COUNT) stopParsing();
+        countNode();
       },
       onattribute(name, value) {
         if (isKeptAttribute(name)) currentElement[name] = value.slice(0, MAX_ATTRIBUTE_LENGTH);
       },
       ontext(text) {
         if (isJsonLdScript(currentElement)) {
-          if (jsonLd.length <= MAX_JSON_LD_LENGTH) jsonLd += text;
+          jsonLdLength += text.length;
+          if (jsonLdLength <= MAX_JSON_LD_LENGTH) jsonLd += text;
         } else if (!NON_CONTENT_TAGS.has(currentElement.tagName) && textLength < MAX_TEXT_LENGTH) {
           const keptText = text.trim() === '' ? ' ' : text.slice(0, MAX_TEXT_LENGTH - textLength);
           textLength += keptText.length;
           appendChild(keptText);
+          countNode();
         }
       },
       onclosetag() {
-        if (jsonLd !== '' && jsonLd.length <= MAX_JSON_LD_LENGTH) onJsonLd(jsonLd);
+        if (jsonLd !== '') onJsonLd(jsonLd);
         jsonLd = '';
         currentElement = openElements.pop() ?? root;
       },

@@ -21,7 +21,7 @@ const MAX_WORD_COUNT = 16;
 const MAX_SENTENCE_WORD_COUNT = 8;
 const MIN_AMOUNT_COUNT_WITHOUT_HEADING = 3;
 
-interface ClassifiedLine extends PageLine {
+interface ClassifiedLine extends Omit<PageLine, 'isHeading'> {
   kind: 'startHeading' | 'endHeading' | 'subheading' | 'prose' | 'metadata' | 'amount' | 'other';
 }
 
@@ -41,9 +41,9 @@ function getLineKind(text: string, isHeading: boolean): ClassifiedLine['kind'] {
   return isHeading || isSectionHeading(text) ? 'subheading' : 'other';
 }
 
-function classifyLine(line: PageLine): ClassifiedLine {
-  const text = removeBullet(line.text);
-  return { ...line, text, kind: getLineKind(text, line.isHeading) };
+function classifyLine({ text: bulletedText, isHeading, list, selector }: PageLine): ClassifiedLine {
+  const text = removeBullet(bulletedText);
+  return { text, list, selector, kind: getLineKind(text, isHeading) };
 }
 
 /** Returns the index at which the method, or other content, follows the section at `startIndex`. */

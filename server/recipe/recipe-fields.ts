@@ -2,7 +2,7 @@ import { isSectionHeading, removeBullet } from './line-kinds';
 import { cleanText } from './text';
 import { hasYieldAmount } from './yield';
 
-const MAX_INGREDIENT_COUNT = 200;
+export const MAX_INGREDIENT_COUNT = 200;
 const MAX_YIELD_COUNT = 4;
 const MAX_FIELD_LENGTH = 500;
 /** Leaves room for the tags and entities that cleaning removes. */

@@ -48,6 +48,18 @@ test.each([
   await expect(requestJson(createFetch(body, status), REQUEST)).rejects.toMatchObject(expected);
 });
 
+describe('with a schema that accepts a missing body', () => {
+  const request = { ...REQUEST, responseSchema: REQUEST.responseSchema.optional() };
+
+  test('an empty body is accepted', async () => {
+    expect(await requestJson(createFetch(''), request)).toBeUndefined();
+  });
+
+  test('truncated JSON is a server error', async () => {
+    await expect(requestJson(createFetch('{"count":'), request)).rejects.toMatchObject({ kind: 'server' });
+  });
+});
+
 test('a failed connection is a network error', async () => {
   const fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   await expect(requestJson(fetch, REQUEST)).rejects.toMatchObject({ kind: 'network' });

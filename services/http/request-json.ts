@@ -57,12 +57,13 @@ async function requestText(
   }
 }
 
-/** Returns undefined for an empty or non-JSON body, such as a proxy's HTML error page. */
+/** Returns undefined for an empty body, and the text itself when it is not JSON, such as an HTML error page. */
 function parseJsonBody(text: string): unknown {
+  if (text.trim() === '') return undefined;
   try {
     return JSON.parse(text);
   } catch {
-    return undefined;
+    return text;
   }
 }
 

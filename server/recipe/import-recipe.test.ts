@@ -88,6 +88,25 @@ test('a page that keeps sending single bytes times out', async () => {
   });
 });
 
+test('a page of 3 MB is read', async () => {
+  expect((await importFromSite(servePage(' '.repeat(3_000_000) + PAGE))).ingredients).toEqual(INGREDIENTS);
+});
+
+test('large pages that never end do not block an ordinary page', async () => {
+  const site = await startLoopbackServer(servePage(PAGE));
+  const sentPages = [];
+  const hostileSite = await startLoopbackServer((_, response) => {
+    sentPages.push(new Promise((resolve) => response.write(' '.repeat(3_000_000), resolve)));
+  });
+  const importer = await startImporter({ timeoutsMs: { page: 1e6 } });
+  for (let index = 0; index < 3; index += 1) {
+    importer.importRecipe(hostileSite.url).catch(() => {});
+    await hostileSite.waitForRequest();
+  }
+  await Promise.all(sentPages.slice(0, 2));
+  expect((await importer.importRecipe(site.url)).ingredients).toEqual(INGREDIENTS);
+});
+
 test('cancelling an import closes the connection to the site', async () => {
   const site = await startLoopbackServer(() => {});
   const importer = await startImporter({ timeoutsMs: { page: 1e6 } });
