@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { Button, LoadingView, Row, Screen, Text } from '../../design-system';
+import { LoadingView, Screen, Text } from '../../design-system';
 import { createFoodPortion } from '../../domain/meals/draft';
 import { listLookupCodes, type BarcodeInput } from '../../domain/products/barcode';
 import { useCameraPermission } from '../../hooks/capture/useCameraPermission';
@@ -19,7 +19,7 @@ import {
   EMPTY_RESULT_MESSAGES,
   PROGRESS_MESSAGES,
 } from './capture-messages';
-import { CaptureStateScreen, type StateAction } from './CaptureStateScreen';
+import { CaptureStateScreen, SecondaryActions, type StateAction } from './CaptureStateScreen';
 import { Viewfinder } from './Viewfinder';
 
 const SCREEN_TITLE = 'Barcode';
@@ -69,15 +69,8 @@ function ScanScreen({ alternatives, onScan }: ScanScreenProps): ReactElement {
     );
   }
 
-  const footer = (
-    <Row gap="sm" align="stretch">
-      {alternatives.map((action) => (
-        <Button key={action.label} variant="secondary" fill {...action} />
-      ))}
-    </Row>
-  );
   return (
-    <Screen title={SCREEN_TITLE} footer={footer}>
+    <Screen title={SCREEN_TITLE} footer={<SecondaryActions actions={alternatives} />}>
       {isGranted ? (
         <Viewfinder onScan={handleScan} onError={() => setHasCameraFailed(true)} />
       ) : (

@@ -9,6 +9,16 @@ export interface StateAction {
   onPress: () => void;
 }
 
+export function SecondaryActions({ actions }: { actions: StateAction[] }): ReactElement {
+  return (
+    <Row gap="sm" align="stretch">
+      {actions.map((action) => (
+        <Button key={action.label} variant="secondary" fill {...action} />
+      ))}
+    </Row>
+  );
+}
+
 interface CaptureStateScreenProps {
   screenTitle: string;
   state: StateMessage;
@@ -36,13 +46,7 @@ export function CaptureStateScreen({
   const footer = (
     <>
       {primaryAction && <Button {...primaryAction} />}
-      {secondaryActions.length > 0 && (
-        <Row gap="sm" align="stretch">
-          {secondaryActions.map((action) => (
-            <Button key={action.label} variant="secondary" fill {...action} />
-          ))}
-        </Row>
-      )}
+      {secondaryActions.length > 0 && <SecondaryActions actions={secondaryActions} />}
     </>
   );
 
@@ -50,7 +54,13 @@ export function CaptureStateScreen({
     <Screen title={screenTitle} onBack={onBack} footer={footer}>
       {photoUri ? (
         <View style={styles.photoFrame}>
-          <Image source={photoUri} alt="Your meal" cachePolicy="none" style={StyleSheet.absoluteFill} />
+          <Image
+            source={photoUri}
+            accessible
+            accessibilityLabel="Photo of the meal"
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
         </View>
       ) : null}
       <StateView {...state}>{inlineAction && <Button variant="text" {...inlineAction} />}</StateView>

@@ -42,12 +42,12 @@ export function RecipeScreen(): ReactElement {
         screenTitle={SCREEN_TITLE}
         state={addQueueExplanation(describeFailure(error, 'url'), 'url')}
         onBack={recipeImport.reset}
-        inlineAction={{ label: 'Try again', onPress: () => recipeImport.start(url) }}
+        inlineAction={typeAction}
         primaryAction={{
           label: 'Save for later',
           onPress: () => reviewQueuedMeal({ kind: 'url', url }, { method: 'url', sourceUrl: url }),
         }}
-        secondaryActions={[typeAction, manualAction]}
+        secondaryActions={[{ label: 'Try again', onPress: () => recipeImport.start(url) }, manualAction]}
       />
     );
   }
@@ -82,7 +82,7 @@ export function RecipeScreen(): ReactElement {
           <TextField
             label="Link to the recipe"
             placeholder="https://"
-            hint="The Sixleaf server reads the page for you and keeps nothing."
+            hint="The Sixleaf server reads the page and keeps nothing."
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}

@@ -31,7 +31,7 @@ function ViewfinderContent(scannerProps: ViewfinderProps): ReactElement {
       </Column>
       <Row gap="sm" style={[styles.bar, { backgroundColor: colors.scrim }]}>
         <Text variant="captionStrong" style={styles.hint}>
-          Point the camera at a barcode
+          Point at a barcode
         </Text>
         <IconButton
           icon={isTorchOn ? 'flashlight-off' : 'flashlight'}

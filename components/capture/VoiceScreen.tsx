@@ -17,6 +17,7 @@ import { CaptureStateScreen } from './CaptureStateScreen';
 import { DictationPanel } from './DictationPanel';
 
 const SCREEN_TITLE = 'Voice';
+const TRANSCRIPT_MIN_HEIGHT = 132;
 const formSchema = z.object({ text: mealTextSchema });
 
 export function VoiceScreen(): ReactElement {
@@ -82,10 +83,11 @@ export function VoiceScreen(): ReactElement {
       <TextField
         ref={registerInput}
         label="What you ate"
-        placeholder="Two eggs, a slice of toast and half an avocado"
-        hint="This text is sent to find the foods, and is not kept."
+        placeholder="For example, “a bowl of porridge with strawberries”"
+        hint="Sent only to find the foods, and not kept."
         variant="large"
         multiline
+        style={{ minHeight: TRANSCRIPT_MIN_HEIGHT }}
         readOnly={dictation.isListening}
         value={text}
         onChangeText={setText}

@@ -30,7 +30,7 @@ export const EMPTY_RESULT_MESSAGES: Record<InputKind, StateMessage> = {
   barcode: {
     icon: 'barcode-off',
     title: 'Product not found',
-    message: 'There are no ingredients for this barcode.',
+    message: 'No ingredient list is on record for this barcode.',
   },
   url: {
     icon: 'link-variant-off',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipScroller, sizes, spacing } from '../../design-system';
+import { Chip, Row, spacing } from '../../design-system';
 import type { ScannerProps } from '../../services/scanner/scanner';
 import { SAMPLE_PRODUCTS } from './products';
 
@@ -8,7 +8,7 @@ import { SAMPLE_PRODUCTS } from './products';
 export function FakeScanner({ isTorchOn, onScan }: ScannerProps): ReactElement {
   return (
     <View style={[styles.preview, isTorchOn && styles.litPreview]}>
-      <ChipScroller>
+      <Row gap="sm" justify="center" wrap>
         {SAMPLE_PRODUCTS.map(({ label, barcode }) => (
           <Chip
             key={barcode}
@@ -17,7 +17,7 @@ export function FakeScanner({ isTorchOn, onScan }: ScannerProps): ReactElement {
             onPress={() => onScan({ barcode, barcodeType: 'ean13' })}
           />
         ))}
-      </ChipScroller>
+      </Row>
     </View>
   );
 }
@@ -25,8 +25,7 @@ export function FakeScanner({ isTorchOn, onScan }: ScannerProps): ReactElement {
 const styles = StyleSheet.create({
   preview: {
     ...StyleSheet.absoluteFill,
-    paddingTop: spacing.md,
-    paddingHorizontal: sizes.screenEdge,
+    padding: spacing.md,
     backgroundColor: '#2B2A26',
   },
   litPreview: { backgroundColor: '#5C584D' },

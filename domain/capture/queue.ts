@@ -8,7 +8,7 @@ const TEXT_SEPARATOR_PATTERN = /[;\r\n]|(?<!\d),|,(?!\d)/;
 function listPlaceholderLabels(input: QueuedInput): string[] {
   switch (input.kind) {
     case 'photo':
-      return ['Meal in the photo'];
+      return ['Photo to identify'];
     case 'barcode':
       return [`Barcode ${input.barcode}`];
     case 'url':
