@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { getBudgetLevel, getBudgetPercent } from './budget';
+import { findReachedLevel, getBudgetLevel, getBudgetPercent } from './budget';
+import { mapSubgroups } from './subgroups';
 
 test.each([
   [0, 0.3, 'green'],
@@ -27,4 +28,15 @@ test('the displayed percentage has the same level as the exact load', () => {
     }),
     { numRuns: 1000 },
   );
+});
+
+test.each([
+  [0.1, 0.5, null],
+  [0.5, 0.8, 'amber'],
+  [0.8, 0.9, null],
+  [0.5, 1.5, 'red'],
+  [1.5, 0.8, null],
+])('a change from %d g to %d g of a 1 g limit reaches %s', (previousG, nextG, expected) => {
+  const [previousLoadG, nextLoadG, limitsG] = [previousG, nextG, 1].map((grams) => mapSubgroups(() => grams));
+  expect(findReachedLevel(previousLoadG, nextLoadG, limitsG)).toBe(expected);
 });

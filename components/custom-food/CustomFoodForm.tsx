@@ -142,6 +142,7 @@ export function CustomFoodForm({ storedFood, initialName }: CustomFoodFormProps)
                 name={`amountsG.${subgroup}`}
                 title={SUBGROUP_LABELS[subgroup]}
                 placeholder="?"
+                dependentName="servingG"
               />
             ))}
           </ListCard>

@@ -92,8 +92,8 @@ export function LogScreen(): ReactElement {
               title="Your usual"
               accessory={
                 <TextButton
-                  label="Edit"
-                  aria-label="Edit your usual"
+                  label="Manage"
+                  aria-label="Manage your usual"
                   onPress={() => router.push('/your-usual')}
                 />
               }
@@ -103,11 +103,7 @@ export function LogScreen(): ReactElement {
                   : 'Foods that you log or pin will appear here, to log again in one tap.'
               }
             >
-              {hasQuickLogChips(history) && (
-                <Row gap="sm" wrap>
-                  <QuickLogChips history={history} />
-                </Row>
-              )}
+              <QuickLogChips history={history} rowCount={2} />
             </Section>
             <RepeatMealSection latestMeals={history.latestMeals} />
           </>

@@ -26,12 +26,12 @@ import { ItemHeading } from './ItemHeading';
 interface MatchOptionsProps {
   label: string;
   onMatch: (food: Food) => void;
-  onSearch: () => void;
 }
 
-function MatchOptions({ label, onMatch, onSearch }: MatchOptionsProps): ReactElement {
+function MatchOptions({ label, onMatch }: MatchOptionsProps): ReactElement | null {
   const index = useFoodIndexGetter()();
   const suggestedFoods = useMemo(() => suggestFoods(index, label), [index, label]);
+  if (suggestedFoods.length === 0) return null;
   return (
     <Row gap="sm" wrap>
       {suggestedFoods.map((food) => (
@@ -43,7 +43,6 @@ function MatchOptions({ label, onMatch, onSearch }: MatchOptionsProps): ReactEle
           onPress={() => onMatch(food)}
         />
       ))}
-      <Chip icon="magnify" label="Match food" aria-label={`Match food for ${label}`} onPress={onSearch} />
     </Row>
   );
 }
@@ -60,13 +59,9 @@ function DraftItemRow({ item, target, onChange, onRemove }: DraftItemRowProps): 
   const { id: itemId, label, food, portionText, isUncertain } = item;
   const { data: portionG, error } = portionFieldSchema.safeParse(portionText);
 
-  function openSearch(): void {
-    router.push({ pathname: '/search', params: { target, itemId, query: label } });
-  }
-
   function openItem(): void {
     if (food) router.push({ pathname: '/food/[id]', params: { target, itemId, id: food.id } });
-    else openSearch();
+    else router.push({ pathname: '/search', params: { target, itemId, query: label } });
   }
 
   function matchItem(match: Food): void {
@@ -83,8 +78,16 @@ function DraftItemRow({ item, target, onChange, onRemove }: DraftItemRowProps): 
   return (
     <Column gap="sm" style={styles.item}>
       <Row gap="xs">
-        <Touchable aria-label={`Edit ${label}`} onPress={openItem} style={styles.heading}>
-          <ItemHeading label={label} food={food} portionG={portionG} isUncertain={isUncertain} />
+        <Touchable
+          aria-label={
+            food
+              ? `Edit ${label}${isUncertain ? ', check this' : ''}`
+              : `Match food for ${label}, no estimate`
+          }
+          onPress={openItem}
+          style={styles.heading}
+        >
+          <ItemHeading isEditable label={label} food={food} portionG={portionG} isUncertain={isUncertain} />
         </Touchable>
         <GramsPill
           label={`Portion of ${label}`}
@@ -98,11 +101,7 @@ function DraftItemRow({ item, target, onChange, onRemove }: DraftItemRowProps): 
       </Row>
       <FieldError message={error?.issues[0]?.message} />
       {food && portionG !== undefined && <ItemEstimates food={food} portionG={portionG} />}
-      {food ? (
-        <IngredientFlags flags={food.flags} />
-      ) : (
-        <MatchOptions label={label} onMatch={matchItem} onSearch={openSearch} />
-      )}
+      {food ? <IngredientFlags flags={food.flags} /> : <MatchOptions label={label} onMatch={matchItem} />}
     </Column>
   );
 }

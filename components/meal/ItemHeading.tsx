@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Badge, Column, Row, Text } from '../../design-system';
+import { Badge, Column, Row, spacing, Text } from '../../design-system';
 import type { FoodSnapshot } from '../../domain/foods/food';
 import { ratePortion } from '../../domain/foods/rating';
 import { FoodTile } from '../food/FoodTile';
@@ -11,10 +11,17 @@ interface ItemHeadingProps {
   /** Undefined while the typed portion is invalid. */
   portionG: number | undefined;
   isUncertain?: boolean;
+  isEditable?: boolean;
 }
 
 /** An item's emoji, name and rating. */
-export function ItemHeading({ label, food, portionG, isUncertain }: ItemHeadingProps): ReactElement {
+export function ItemHeading({
+  label,
+  food,
+  portionG,
+  isUncertain,
+  isEditable,
+}: ItemHeadingProps): ReactElement {
   const badge = food && portionG !== undefined ? RATING_BADGES[ratePortion(food, portionG).rating] : null;
   return (
     <Row gap="md">
@@ -23,14 +30,19 @@ export function ItemHeading({ label, food, portionG, isUncertain }: ItemHeadingP
         <Text variant="bodyStrong" numberOfLines={4}>
           {label}
         </Text>
-        <Row gap="xs" wrap>
+        <Row wrap style={{ columnGap: spacing.sm, rowGap: spacing.xxs }}>
           {badge && (
             <Text variant="caption" color={badge.tone}>
               {badge.label}
             </Text>
           )}
           {!food && <Badge label="No estimate" />}
-          {isUncertain && <Badge label="Check this" tone="action" />}
+          {!food && isEditable && (
+            <Text variant="captionStrong" color="action">
+              Match food
+            </Text>
+          )}
+          {food && isUncertain && <Badge label="Check this" tone="action" />}
         </Row>
       </Column>
     </Row>

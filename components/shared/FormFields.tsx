@@ -29,6 +29,8 @@ interface FormGramsRowProps<Form extends FieldValues, Values> extends FormFieldP
   title: string;
   subtitle?: string;
   placeholder?: string;
+  /** Another field whose validity depends on this one. */
+  dependentName?: FieldPathByValue<Form, string>;
 }
 
 /** A row of a ListCard with a weight that is bound to one field of a form. */
@@ -38,8 +40,9 @@ export function FormGramsRow<Form extends FieldValues, Values>({
   title,
   subtitle,
   placeholder,
+  dependentName,
 }: FormGramsRowProps<Form, Values>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } });
   return (
     <Column style={{ paddingTop: spacing.xxs, paddingBottom: fieldState.invalid ? spacing.md : spacing.xxs }}>
       <ListRow

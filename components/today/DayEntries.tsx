@@ -47,7 +47,7 @@ function SymptomRow({ symptom, nearbyMeals }: { symptom: Symptom; nearbyMeals: M
   const details = [
     formatTime(symptom.occurredAt),
     symptom.type !== 'none' && describeTimeSinceMeal(symptom, nearbyMeals),
-    symptom.stoolForm && `stool form ${symptom.stoolForm}`,
+    symptom.stoolForm && `stool ${symptom.stoolForm}`,
   ];
   const title = SYMPTOM_LABELS[symptom.type];
   const subtitle = details.filter(Boolean).join(' · ');
@@ -83,7 +83,7 @@ export function DayEntries({ day: { date, meals, symptoms, nearbyMeals } }: { da
       <StateView
         icon="silverware-fork-knife"
         title={date === today ? 'Nothing logged today.' : 'Nothing logged on this day.'}
-        message="Meals and symptoms appear here in time order."
+        message="Meals and symptoms will appear here."
       />
     );
   }

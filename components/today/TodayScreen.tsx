@@ -9,6 +9,7 @@ import {
   toCalendarDate,
 } from '../../domain/calendar';
 import { calculateMealsLoad } from '../../domain/meals/load';
+import { useFoodHistoryQuery } from '../../hooks/meals/useQuickLog';
 import { useDiaryDayQuery } from '../../hooks/useDiaryDay';
 import { useSelectDate, useSelectedDate } from '../../hooks/useSelectedDate';
 import { useToday } from '../../providers/NowProvider';
@@ -16,7 +17,7 @@ import { useServices } from '../../providers/services';
 import { BudgetCard } from '../budget/BudgetCard';
 import { QueuedMealBanner } from '../capture/QueuedMealBanner';
 import { PhaseBanner } from '../protocol/PhaseBanner';
-import { QuickLogScroller } from '../quick-log/QuickLogChips';
+import { QuickLogChips } from '../quick-log/QuickLogChips';
 import { DateTimeDialog } from '../shared/DateTimeDialog';
 import { QueryView } from '../shared/QueryView';
 import { DayEntries } from './DayEntries';
@@ -74,6 +75,7 @@ export function TodayScreen(): ReactElement {
   const date = useSelectedDate();
   const selectDate = useSelectDate();
   const dayQuery = useDiaryDayQuery(date);
+  const { data: history } = useFoodHistoryQuery();
 
   return (
     <TabScreen
@@ -81,7 +83,7 @@ export function TodayScreen(): ReactElement {
       headerRight={<HeaderButtons />}
       footer={
         <>
-          <QuickLogScroller />
+          {history && <QuickLogChips history={history} rowCount={1} />}
           <Row gap="sm">
             <Button fill icon="plus" label="Log meal" onPress={() => router.navigate('/log')} />
             <Button fill variant="secondary" label="Log symptom" onPress={() => router.push('/symptom')} />

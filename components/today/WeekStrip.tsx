@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Row, spacing, Text, Touchable, useTheme } from '../../design-system';
+import { Row, sizes, spacing, Text, Touchable, useTheme } from '../../design-system';
 import { formatCalendarDate, getWeekRange, listDates, type CalendarDate } from '../../domain/calendar';
 import { getMaxSeverity, MAX_SEVERITY } from '../../domain/symptoms/symptom';
 import { getCalendarDate } from '../../domain/timestamp';
@@ -93,9 +93,9 @@ export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps): React
 }
 
 const styles = StyleSheet.create({
-  // Seven 44-point targets need 308 points, which a 320-point screen has only with narrower margins.
-  strip: { marginHorizontal: -spacing.md - spacing.xxs, justifyContent: 'space-evenly' },
-  day: { alignItems: 'center', gap: spacing.xxs, flexGrow: 1 },
+  // Seven touch targets are wider than the content of a 320-point screen, so the strip may enter the margins.
+  strip: { width: '100%', minWidth: 7 * sizes.touchTarget, alignSelf: 'center' },
+  day: { alignItems: 'center', gap: spacing.xxs },
   dayNumber: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -51,7 +51,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     <Row gap="sm">
       {onPress ? (
         <Touchable
-          aria-label={props['aria-label']}
+          aria-label={props['aria-label'] ?? (subtitle || props.trailing ? undefined : title)}
           onPress={() => onPress()}
           onLongPress={longPress?.onLongPress}
           accessibilityActions={longPress && [{ name: 'longpress', label: longPress.label }]}

@@ -117,7 +117,7 @@ async function writeDay(context: DayContext, dayIndex: number, dose: DemoDose | 
 /** Replaces the diary with that of an invented person who reacts to fructans. A seed gives the same diary. */
 export function replaceWithDemoDiary(
   database: Database,
-  { now, dayCount = DEFAULT_DAY_COUNT, seed = 6 }: DemoDiaryOptions,
+  { now, dayCount = DEFAULT_DAY_COUNT, seed = 8 }: DemoDiaryOptions,
 ): Promise<void> {
   const generator = xoroshiro128plus(seed);
   const getRandom = (): number => uniformFloat64(generator);

@@ -23,20 +23,32 @@ function createOptionalGramsSchema(minimumG: number, maximumG: number): z.ZodTyp
     .pipe(createGramsFieldSchema(minimumG, maximumG).nullable());
 }
 
-export const customFoodFormSchema = z
-  .object({
-    name: nameFieldSchema,
-    method: z.enum(['ingredients', 'grams']),
-    servingG: portionFieldSchema,
+const sharedFields = { name: nameFieldSchema, servingG: portionFieldSchema };
+
+/** The fields of the method that is not chosen keep their text and are not validated. */
+export const customFoodFormSchema = z.discriminatedUnion('method', [
+  z.object({
+    ...sharedFields,
+    method: z.literal('ingredients'),
     batchWeightG: createOptionalGramsSchema(1, MAX_BATCH_WEIGHT_G),
-    amountsG: z.object(mapSubgroups(() => createOptionalGramsSchema(0, MAX_PORTION_G))),
-  })
-  .refine(
-    ({ method, servingG, amountsG }) =>
-      method === 'ingredients' ||
-      sumNumbers(SUBGROUPS.map((subgroup) => amountsG[subgroup] ?? 0)) <= servingG,
-    { path: ['servingG'], message: 'The six amounts add up to more than this serving' },
-  );
+    amountsG: z.object(mapSubgroups(() => z.string())),
+  }),
+  z
+    .object({
+      ...sharedFields,
+      method: z.literal('grams'),
+      batchWeightG: z.string(),
+      amountsG: z.object(mapSubgroups(() => createOptionalGramsSchema(0, MAX_PORTION_G))),
+    })
+    .refine(
+      ({ servingG, amountsG }) =>
+        sumNumbers(SUBGROUPS.map((subgroup) => amountsG[subgroup] ?? 0)) <= servingG,
+      {
+        path: ['servingG'],
+        message: 'The six amounts add up to more than this serving',
+      },
+    ),
+]);
 type CustomFoodForm = z.input<typeof customFoodFormSchema>;
 type CustomFoodValues = z.output<typeof customFoodFormSchema>;
 
@@ -61,6 +73,7 @@ export function createCustomFoodForm(customFood: CustomFood | null, initialName:
   };
 }
 
+/** A custom food always has the cut-off group `other`, which is the strictest. */
 const UNKNOWN_COMPOSITION: FoodComposition = {
   refServingG: 1,
   amountsG: mapSubgroups(() => null),
@@ -73,20 +86,15 @@ function calculateComposition(
   values: CustomFoodValues,
   ingredients: readonly FoodPortion[],
 ): FoodComposition {
-  // A mixed food takes the stricter cut-offs.
-  const enteredComposition = {
-    ...UNKNOWN_COMPOSITION,
-    refServingG: values.servingG,
-    amountsG: values.amountsG,
-  };
-  if (values.method === 'grams') return enteredComposition;
+  const serving = { ...UNKNOWN_COMPOSITION, refServingG: values.servingG };
+  if (values.method === 'grams') return { ...serving, amountsG: values.amountsG };
 
   const batch = combineIngredients(
     ingredients.map(({ food, portionG }) => ({ food: food ?? UNKNOWN_COMPOSITION, portionG })),
     values.batchWeightG ?? undefined,
   );
   const amountsG = calculatePortionAmounts(batch, values.servingG);
-  return { ...enteredComposition, amountsG, isNeverLow: batch.isNeverLow, flags: batch.flags };
+  return { ...serving, amountsG, isNeverLow: batch.isNeverLow, flags: batch.flags };
 }
 
 export function createCustomFood(

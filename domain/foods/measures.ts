@@ -33,14 +33,17 @@ function createPreset({ unit, weightG }: HouseholdMeasure, count: number): Porti
   };
 }
 
-/** Returns a half, one and two of the food's first measure, and one of each other measure. */
+/** Returns a half, one and two of the food's first measure, and one of each other measure with a new weight. */
 export function listPortionPresets(measures: readonly HouseholdMeasure[]): PortionPreset[] {
   return measures
     .flatMap((measure, index) =>
       (index === 0 ? [0.5, 1, 2] : [1]).map((count) => createPreset(measure, count)),
     )
     .filter(({ portionG }) => portionG >= MIN_PORTION_G && portionG <= MAX_PORTION_G)
-    .map(({ label, portionG }) => ({ label, portionG: clampPortion(portionG) }));
+    .map(({ label, portionG }) => ({ label, portionG: clampPortion(portionG) }))
+    .filter(
+      ({ portionG }, index, presets) => presets.findIndex((preset) => preset.portionG === portionG) === index,
+    );
 }
 
 /** Formats as "1 glass · 250 g", or as the weight alone when no simple count of a measure is close to it. */

@@ -16,7 +16,7 @@ const CUTOFFS_G = {
 };
 
 /** No boundary between moderate and high is published. Twice the cut-off is this app's convention. */
-export const HIGH_CUTOFF_MULTIPLE = 2;
+const HIGH_CUTOFF_MULTIPLE = 2;
 
 /** Less than this per 100 g is 0.0 at the precision of most tables, and does not count as a second FODMAP. */
 const TRACE_G_PER_100_G = 0.05;

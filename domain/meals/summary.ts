@@ -1,6 +1,8 @@
 import { capitalizeFirstLetter } from '../format';
 import type { FoodPortion, MealType } from './meal';
 
+const MIN_MAIN_PORTION_G = 25;
+
 export function getMealTypeLabel(mealType: MealType): string {
   return capitalizeFirstLetter(mealType);
 }
@@ -10,10 +12,9 @@ export function summarizeItems(items: readonly FoodPortion[]): string {
   return items.map(({ label }) => label.replace(/, (.*)/, ' ($1)')).join(', ');
 }
 
-/** Returns the emoji of the heaviest matched item. */
+/** Returns the emoji of the first food that is more than a seasoning. */
 export function getMealEmoji(items: readonly FoodPortion[]): string {
-  const [heaviestItem] = items
-    .filter(({ food }) => food)
-    .sort((first, second) => second.portionG - first.portionG);
-  return heaviestItem?.food?.emoji ?? '🍽️';
+  const matchedItems = items.filter(({ food }) => food);
+  const mainItem = matchedItems.find(({ portionG }) => portionG >= MIN_MAIN_PORTION_G) ?? matchedItems[0];
+  return mainItem?.food?.emoji ?? '🍽️';
 }

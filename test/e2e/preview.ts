@@ -18,6 +18,11 @@ async function createPreview(page) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }
 
+  async function setColorScheme(colorScheme) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(TRANSITION_MS);
+  }
+
   async function openPath(path) {
     await page.goto(path);
     await page.getByRole('button').first().waitFor({ timeout: 120_000 });
@@ -47,6 +52,7 @@ async function createPreview(page) {
     openPath,
     getControl,
     listSeriousViolations,
+    setColorScheme,
     pressControl: (name) => getControl(name).click(),
     enterText: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     setConditions: (changes) =>
@@ -72,8 +78,7 @@ async function createPreview(page) {
       for (const phoneSize of [...PHONE_SIZES].reverse()) {
         await setPhoneSize(phoneSize);
         for (const colorScheme of ['dark', 'light']) {
-          await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(TRANSITION_MS);
+          await setColorScheme(colorScheme);
           await page.screenshot({ path: `screenshots/${name}-${phoneSize.width}-${colorScheme}.png` });
         }
       }

@@ -57,3 +57,14 @@ export function buildSymptom(occurredAt, severity, overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildCustomFood(overrides = {}) {
+  return {
+    ...buildFoodSnapshot(overrides),
+    category: 'My foods',
+    aliases: [],
+    measures: [],
+    rating: 'low',
+    provenance: mapSubgroups(() => ({ basis: 'entered', source: 'Entered by you' })),
+  };
+}
