@@ -55,7 +55,7 @@ export function DeleteAllScreen(): ReactElement {
     >
       <TextCard
         title="This cannot be undone"
-        paragraphs={['Sixleaf will start again as if newly installed, without your:']}
+        paragraphs={['Sixleaf will start again as if newly installed. This removes:']}
         bullets={DELETED_DATA}
       />
       <Callout

@@ -11,18 +11,16 @@ import {
   useGoBack,
 } from '../../design-system';
 import type { DecimalSeparator } from '../../domain/backup/csv';
-import { addCalendarDays, type CalendarDate, type DateRange } from '../../domain/calendar';
+import { EXPORT_PERIODS, limitToPeriod, type ExportPeriod } from '../../domain/backup/export-period';
 import { useDiarySummaryQuery, useExportCsv } from '../../hooks/backup/useBackup';
 import { useToday } from '../../providers/NowProvider';
 import { QueryView } from '../shared/QueryView';
+import { formatFullDate } from './format-date';
 import { ProgressScreen } from './ProgressScreen';
 import { SavedFilesScreen } from './SavedFilesScreen';
 import { SaveErrorScreen } from './SaveErrorScreen';
-import { formatFullDate } from './SummaryTable';
 
 const TITLE = 'Export';
-const PERIODS = [30, 90, 'all'] as const;
-type Period = (typeof PERIODS)[number];
 const DECIMAL_SEPARATORS: readonly DecimalSeparator[] = ['.', ','];
 
 const FILES = [
@@ -43,18 +41,6 @@ const FILES = [
   },
 ] as const;
 
-/** Returns the part of `entryRange` that is in the period, or null when there is none. */
-function limitToPeriod(
-  entryRange: DateRange | null | undefined,
-  period: Period,
-  today: CalendarDate,
-): DateRange | null {
-  if (!entryRange || period === 'all') return entryRange ?? null;
-  const periodStart = addCalendarDays(today, 1 - period);
-  if (periodStart > entryRange.endDate) return null;
-  return periodStart > entryRange.startDate ? { ...entryRange, startDate: periodStart } : entryRange;
-}
-
 function getLocaleDecimalSeparator(): DecimalSeparator {
   return (0.5).toLocaleString().includes(',') ? ',' : '.';
 }
@@ -64,10 +50,10 @@ export function ExportScreen(): ReactElement {
   const goBack = useGoBack();
   const summaryQuery = useDiarySummaryQuery();
   const { mutation, percent, cancel } = useExportCsv();
-  const [period, setPeriod] = useState<Period>('all');
+  const [period, setPeriod] = useState<ExportPeriod>('all');
   const [decimalSeparator, setDecimalSeparator] = useState(getLocaleDecimalSeparator);
 
-  const range = limitToPeriod(summaryQuery.data?.entryRange, period, today);
+  const range = limitToPeriod(summaryQuery.data?.entryRange ?? null, period, today);
   function saveFiles(): void {
     if (range) mutation.mutate({ range, decimalSeparator });
   }
@@ -130,7 +116,7 @@ export function ExportScreen(): ReactElement {
       >
         <SegmentedControl
           label="Period"
-          values={PERIODS}
+          values={EXPORT_PERIODS}
           value={period}
           getLabel={(value) => (value === 'all' ? 'Everything' : `${value} days`)}
           onChange={setPeriod}

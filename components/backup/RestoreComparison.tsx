@@ -7,7 +7,8 @@ import type { PickedBackup } from '../../hooks/backup/useRestore';
 import { useSettings } from '../../hooks/useSettings';
 import { useServices } from '../../providers/services';
 import { QueryView } from '../shared/QueryView';
-import { formatFullDate, SummaryTable } from './SummaryTable';
+import { formatFullDate } from './format-date';
+import { SummaryTable } from './SummaryTable';
 
 interface RestoreComparisonProps {
   title: string;
@@ -73,12 +74,6 @@ export function RestoreComparison({
       <QueryView query={summaryQuery}>
         {(summary) => (
           <>
-            <SummaryTable
-              columns={[
-                { title: 'Backup', summary: backup.summary },
-                { title: 'This phone', summary },
-              ]}
-            />
             {!isFirstRun && (
               <Callout
                 tone="neutral"
@@ -86,6 +81,12 @@ export function RestoreComparison({
                 message={describeLoss(backup.summary, summary)}
               />
             )}
+            <SummaryTable
+              columns={[
+                { title: 'Backup', summary: backup.summary },
+                { title: 'This phone', summary },
+              ]}
+            />
           </>
         )}
       </QueryView>

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, Column, ListCard, ListRow, Screen, StateView, Text, Tile } from '../../design-system';
+import { Button, ListCard, ListRow, Screen, StateView, Text, Tile } from '../../design-system';
 import { describeRestoreError, MAX_BACKUP_GB } from '../../domain/backup/backup-error';
 import { formatCount } from '../../domain/format';
 import { usePickBackup, useRestoreBackup } from '../../hooks/backup/useRestore';
@@ -21,14 +21,11 @@ const STEPS = [
 function RestoreIntroduction(): ReactElement {
   return (
     <>
-      <Column gap="xs">
-        <Text role="heading" variant="heading">
-          Bring your diary back
-        </Text>
-        <Text color="secondary">
-          Use the file from “Save a backup” in Sixleaf’s Settings, on this phone or your previous one.
-        </Text>
-      </Column>
+      <StateView
+        icon="backup-restore"
+        title="Bring your diary back"
+        message="Use the file from “Save a backup”, made on this phone or your previous one."
+      />
       <ListCard>
         {STEPS.map((step, index) => (
           <ListRow key={step.title} {...step} leading={<Tile text={String(index + 1)} color="action" />} />
@@ -87,7 +84,7 @@ export function RestoreScreen(): ReactElement {
     return (
       <Screen title={TITLE} footer={<Button label="Choose a file" onPress={pickFile} />}>
         <StateView icon="file-alert-outline" {...describeRestoreError(error)}>
-          <Text variant="captionStrong" color="action" align="center">
+          <Text variant="captionStrong" align="center">
             The diary on this phone has not changed.
           </Text>
         </StateView>

@@ -1,5 +1,15 @@
 import type { ReactElement } from 'react';
-import { Button, Card, Screen, StateView, Text, useGoBack } from '../../design-system';
+import {
+  Button,
+  Icon,
+  ListCard,
+  Row,
+  Screen,
+  spacing,
+  StateView,
+  Text,
+  useGoBack,
+} from '../../design-system';
 
 interface SavedFilesScreenProps {
   title: string;
@@ -17,15 +27,17 @@ export function SavedFilesScreen({
   const goBack = useGoBack();
   return (
     <Screen title={title} footer={<Button label="Done" onPress={goBack} />}>
-      <StateView icon="check" title={heading} message={message}>
-        <Card gap="sm">
-          {fileNames.map((fileName) => (
-            <Text key={fileName} variant="caption" color="secondary" align="center">
+      <StateView icon="check" title={heading} message={message} />
+      <ListCard>
+        {fileNames.map((fileName) => (
+          <Row key={fileName} gap="md" style={{ paddingVertical: spacing.md }}>
+            <Icon name="file-outline" size={20} color="action" />
+            <Text variant="caption" color="secondary" style={{ flex: 1 }}>
               {fileName}
             </Text>
-          ))}
-        </Card>
-      </StateView>
+          </Row>
+        ))}
+      </ListCard>
     </Screen>
   );
 }

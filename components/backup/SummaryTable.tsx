@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCard, Row, spacing, Text } from '../../design-system';
 import type { DiarySummary } from '../../domain/backup/summary';
-import { formatCalendarDate, type CalendarDate } from '../../domain/calendar';
+import { formatFullDate } from './format-date';
 
 interface SummaryColumn {
   /** Shown above the values when there are several columns. */
@@ -14,19 +14,15 @@ function formatNumber(count: number): string {
   return count.toLocaleString('en-GB');
 }
 
-export function formatFullDate(date: CalendarDate | undefined): string {
-  return date ? formatCalendarDate(date, 'd MMM yyyy') : 'None';
-}
-
 const ROWS: readonly { label: string; formatValue: (summary: DiarySummary) => string }[] = [
   { label: 'Meals', formatValue: ({ mealCount }) => formatNumber(mealCount) },
   { label: 'Symptoms', formatValue: ({ symptomCount }) => formatNumber(symptomCount) },
+  { label: 'First entry', formatValue: ({ entryRange }) => formatFullDate(entryRange?.startDate) },
+  { label: 'Last entry', formatValue: ({ entryRange }) => formatFullDate(entryRange?.endDate) },
   { label: 'Photos', formatValue: ({ photoCount }) => formatNumber(photoCount) },
   { label: 'Challenges', formatValue: ({ challengeCount }) => formatNumber(challengeCount) },
   { label: 'Tolerance notes', formatValue: ({ toleranceNoteCount }) => formatNumber(toleranceNoteCount) },
-  { label: 'Your own foods', formatValue: ({ customFoodCount }) => formatNumber(customFoodCount) },
-  { label: 'First entry', formatValue: ({ entryRange }) => formatFullDate(entryRange?.startDate) },
-  { label: 'Last entry', formatValue: ({ entryRange }) => formatFullDate(entryRange?.endDate) },
+  { label: 'My foods', formatValue: ({ customFoodCount }) => formatNumber(customFoodCount) },
 ];
 
 /** The counts and dates of one diary, or of two side by side. */
@@ -34,8 +30,8 @@ export function SummaryTable({ columns }: { columns: readonly SummaryColumn[] })
   return (
     <ListCard>
       {columns.length > 1 && (
-        <Row gap="sm" aria-hidden style={styles.row}>
-          <Text style={styles.cell} />
+        <Row gap="xs" aria-hidden style={styles.row}>
+          <Text style={styles.label} />
           {columns.map(({ title }) => (
             <Text key={title} variant="captionStrong" color="secondary" align="right" style={styles.cell}>
               {title}
@@ -44,8 +40,8 @@ export function SummaryTable({ columns }: { columns: readonly SummaryColumn[] })
         </Row>
       )}
       {ROWS.map(({ label, formatValue }) => (
-        <Row key={label} gap="sm" accessible style={styles.row}>
-          <Text variant="caption" color="secondary" style={styles.cell}>
+        <Row key={label} gap="xs" accessible style={styles.row}>
+          <Text variant="caption" color="secondary" style={styles.label}>
             {label}
           </Text>
           {columns.map(({ title = '', summary }) => (
@@ -67,5 +63,6 @@ export function SummaryTable({ columns }: { columns: readonly SummaryColumn[] })
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm + spacing.xxs },
+  label: { flex: 0.9 },
   cell: { flex: 1, fontVariant: ['tabular-nums'] },
 });

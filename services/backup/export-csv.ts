@@ -24,8 +24,8 @@ export interface CsvOptions {
   decimalSeparator: DecimalSeparator;
 }
 
-function writeText(sink: ByteSink, text: string): Promise<void> {
-  return sink.writeBytes(new TextEncoder().encode(text));
+async function writeText(sink: ByteSink, text: string): Promise<void> {
+  if (text !== '') await sink.writeBytes(new TextEncoder().encode(text));
 }
 
 function splitIntoRanges(sortedDates: readonly CalendarDate[]): DateRange[] {

@@ -4,13 +4,14 @@ import type { PhotoStore } from '../photos/photo-store';
 
 /**
  * Deletes the photo files that no meal references. Files are not part of a database transaction, so a write
- * that fails or is killed can leave them behind. This must not run while a meal is being saved.
+ * that fails or is killed can leave them behind. This must not start while a meal is being saved.
  */
-export function deleteUnreferencedPhotos(database: Database, photoStore: PhotoStore): Promise<void> {
-  return database.runQuery(async (queries) => {
-    const referencedPaths = new Set(await listReferencedPhotoPaths(queries));
-    for (const path of await photoStore.listPaths()) {
-      if (!referencedPaths.has(path)) await photoStore.deletePhoto(path);
-    }
-  });
+export async function deleteUnreferencedPhotos(database: Database, photoStore: PhotoStore): Promise<void> {
+  // Listing comes first, so that a photo stored during the cleanup is never a candidate.
+  const storedPaths = await photoStore.listPaths();
+  if (storedPaths.length === 0) return;
+  const referencedPaths = new Set(await database.runQuery(listReferencedPhotoPaths));
+  for (const path of storedPaths) {
+    if (!referencedPaths.has(path)) await photoStore.deletePhoto(path);
+  }
 }
