@@ -17,7 +17,9 @@ export const NEUTRAL_WORDS = `
   piece slice chunk strip wedge half sprig floret spear portion serving
   organic natural pure plain regular ordinary normal standard classic original basic good best quality premium
   homemade prepared store bought shop prepackaged imported assorted favourite favorite unsalted salted
-  unflavoured unsweetened unbleached
+  unflavoured unsweetened unbleached packaged partially made
+  mcdonalds wendys dennys applebees kelloggs kellogs quaker quakers campbells heinz kraft tyson nestle
+  tesco sainsburys asda waitrose aldi lidl coles woolworths starbucks costa greggs
 `;
 
 /** Phrases that a label can lose as a whole, although their single words can matter. */
@@ -34,6 +36,7 @@ export const NEUTRAL_PHRASES = [
   'if needed',
   'if desired',
   'at room temperature',
+  'burger king',
   'free range',
   'grass fed',
   'wild caught',
@@ -77,6 +80,7 @@ export const NEUTRAL_PHRASES = [
 /** Foods whose name looks like another food with a neutral word, but whose FODMAP content differs. */
 export const DISTINCT_FOOD_NAMES = [
   'french toast',
+
   'french onion',
   'baked oats',
   'baked oatmeal',

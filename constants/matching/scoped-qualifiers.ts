@@ -4,9 +4,9 @@ interface ScopedQualifiers {
   words: string;
 }
 
-const FRUIT = 'Fruit; Berries and citrus';
+const FRUIT = 'Orchard fruit; Tropical fruit and melons; Berries and citrus';
 const VEGETABLES =
-  'Leaves and cabbages; Root vegetables; Vegetables; garlic; onion; shallot; leek; spring-onion; tomato; tomatoes-cherry';
+  'Leaves and cabbages; Root vegetables; Other vegetables; Squash and peppers; Peas, pods and corn; garlic; onion; shallot; leek; spring-onion; tomato; tomatoes-cherry';
 const PLAIN_MEAT = 'chicken-breast; chicken-thigh; turkey; beef-steak; beef-mince; pork; lamb';
 const MEAT = `${PLAIN_MEAT}; bacon; ham; sausage; salami`;
 const BEANS = 'black-beans; black-eyed-peas; white-beans; pinto-beans; soybeans';
@@ -21,10 +21,15 @@ const PASTA =
  */
 export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
   {
+    scope: `${FRUIT}; ${VEGETABLES}; ${MEAT}; Fish and seafood; Cheese; Herbs; Spices; Oils and fats; Nuts and seeds; Alcohol`,
+    words: `style american australian british californian chilean danish dutch english french german greek indian irish
+      italian japanese korean mexican new zealand norwegian polish scottish spanish turkish vermont vietnamese welsh asian`,
+  },
+  {
     scope: `${FRUIT}; ${VEGETABLES}`,
     words: `whole ripe firm soft young new baby petite tender crisp crunchy juicy sweet long round fat heirloom
       red yellow white purple black brown golden pink dark mixed mashed pureed stewed caramelized caramelised
-      oven stir pan flesh segment matchstick baton cube english italian spanish french japanese asian`,
+      oven stir pan flesh segment matchstick baton cube crosswise lengthwise`,
   },
   {
     scope: `${VEGETABLES}; egg; egg-yolk-or-white; tofu-firm; tempeh; halloumi; paneer; bacon; sausage; ham; beef-steak; beef-mince; salmon`,
@@ -76,7 +81,7 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
       'hot mild pepper thai birds eye serrano habanero poblano anaheim fresno ancho guajillo arbol kashmiri red',
   },
   { scope: 'Dried and canned fruit', words: 'dried soft golden dark whole sweetened' },
-  { scope: 'Pulses and soya', words: 'whole red brown yellow' },
+  { scope: 'Beans; Lentils and chickpeas', words: 'whole red brown yellow' },
   {
     scope: `${BEANS}; kidney-beans-boiled; chickpeas-boiled; lentils-boiled; split-peas`,
     words: 'dried dry soaked split',
@@ -88,7 +93,7 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
   { scope: 'blackberries; blueberries; raspberries; strawberries; mushrooms', words: 'wild' },
   {
     scope: 'Nuts and seeds',
-    words: 'whole dry ground hulled black white golden brown nut kernel smooth crunchy creamy chunky spanish',
+    words: 'whole dry ground hulled black white golden brown nut kernel smooth crunchy creamy chunky',
   },
   {
     scope: RICE,
@@ -99,15 +104,16 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
     scope: PASTA,
     words: 'pasta noodle dried dry italian elbow wide broad flat long short durum shell tube sheet shape',
   },
-  { scope: 'Grains and pasta; oats', words: 'dry dried instant quick cooking rolled old fashioned yellow' },
+  { scope: 'Rice and grains; oats', words: 'dry dried instant quick cooking rolled old fashioned yellow' },
   {
-    scope: 'Flour and baking',
+    scope: 'Flour; Baking',
     words:
       'bleached enriched strong stone ground yellow white dry dried active instant dutch process processed dark',
   },
   {
     scope: 'Bread',
-    words: 'crusty soft stale day old dry dried french italian country rustic sandwich loaf style artisan',
+    words:
+      'unbaked crusty soft stale day old dry dried french italian country rustic sandwich loaf style artisan',
   },
   { scope: 'Breakfast cereals', words: 'cereal breakfast' },
   {
@@ -119,8 +125,7 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
   { scope: 'cream-double; cream-single', words: 'whipped pouring' },
   {
     scope: 'Cheese',
-    words:
-      'cheese sharp mild mature aged vintage strong smoked white yellow soft hard italian french greek swiss ball block',
+    words: 'cheese sharp mild mature aged vintage strong smoked white yellow soft hard ball block pearl',
   },
   { scope: 'egg; egg-yolk-or-white', words: 'whole hard soft hen duck goose quail brown' },
   {
@@ -135,18 +140,17 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
   },
   {
     scope: 'bacon; ham; sausage; salami',
-    words:
-      'streaky back crispy rasher link patty pork beef turkey chicken italian spanish hot spicy mild sweet dry',
+    words: 'streaky back crispy rasher link patty pork beef turkey chicken hot spicy mild sweet dry',
   },
   {
     scope: 'Fish and seafood',
     words: 'fish canned sea king tiger atlantic pacific pink red black white tail',
   },
   { scope: 'Herbs; Spices; chives', words: 'dried dry ground whole powder powdered leaf spice herb' },
-  { scope: 'Herbs', words: 'italian thai sweet mexican french greek young' },
+  { scope: 'Herbs', words: 'thai sweet young' },
   {
     scope: 'Spices',
-    words: 'seed pod stick berry smoked sweet hot mild spanish hungarian black white yellow brown pink',
+    words: 'seed pod stick berry smoked sweet hot mild hungarian black white yellow brown pink',
   },
   { scope: 'salt', words: 'sea kosher table rock flaky flake himalayan iodized maldon' },
   {
@@ -165,9 +169,22 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
   { scope: 'vinegar; balsamic-vinegar', words: 'aged distilled white red seasoned' },
   {
     scope: 'stock; stock-cube; gravy',
-    words: 'chicken beef vegetable turkey fish lamb veal pork brown rich instant',
+    words: 'chicken beef vegetable turkey fish lamb veal pork brown rich instant seasoned',
   },
   { scope: 'salad-dressing', words: 'salad' },
+  {
+    scope: 'hot-sauce; hoisin-sauce; soy-sauce; salsa; pesto; worcestershire-sauce; ketchup',
+    words: 'sauce',
+  },
+  { scope: 'curry-paste', words: 'red green yellow panang massaman style' },
+  {
+    scope: 'pasta-wholemeal-cooked; pasta-gluten-free-cooked',
+    words: 'macaroni penne fusilli linguine fettuccine rotini',
+  },
+  { scope: 'pizza-cheese; pizza-pepperoni', words: 'crust pan deep dish' },
+  { scope: 'sweet-spices', words: 'strand thread blade' },
+  { scope: 'shellfish', words: 'littleneck manila bay' },
+  { scope: 'capers', words: 'baby nonpareil' },
   { scope: 'Sugars and spreads', words: 'light dark soft golden white granulated cane runny clear liquid' },
   {
     scope: 'coffee; tea-black; latte; tea-with-milk; tea-peppermint; tea-chamomile',
@@ -180,7 +197,7 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
   },
   { scope: 'Alcohol', words: 'dry light table draught draft' },
   {
-    scope: 'Soups, salads and sides; Main dishes; Breakfasts and sandwiches',
+    scope: 'Soups, salads and sides; Main dishes; Pasta, rice and noodle dishes; Breakfasts and sandwiches',
     words: 'hot restaurant takeaway takeout side double whole',
   },
 ];

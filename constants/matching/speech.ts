@@ -17,7 +17,7 @@ export const COMPOSITION_CONNECTORS = `made with, made of, made from, made using
 export const NARRATION = `i, ive, im, id, we, weve, she, he, they, had, has, have, having, ate, eat, eaten, eating,
   drank, drunk, drinking, made, make, chose, bought, ordered, grabbed, got, enjoyed, consumed, tried, used,
   added, add, put, took, finished, fixed, opened, snacked on, munched on, was, were, is, are, am, be, been, did,
-  went for, went out for, went with, woke up, going to, want to, decided to, started with, log, please, think, guess,
+  went, came, got home, got up, felt, went for, went out for, went with, woke up, going to, want to, decided to, started with, log, please, think, guess,
   um, umm, uh, uhh, er, erm, hmm, oh, okay, ok, yeah, yes, you know, lets see, let me see, let me think, basically, actually,
   today, todays, tonight, yesterday, this morning, this afternoon, this evening, last night, that night, earlier, later, later on,
   afterwards, afterward, after that, finally, first, lastly, for breakfast, for brunch, for lunch, for dinner, for supper,
@@ -41,7 +41,8 @@ export const FILLER_WORDS = `some about around approximately roughly of the a an
   maybe probably only too also all really very nice lovely delicious tasty quick simple usual another more other few bit
   myself me us each both together up down out off again either any breakfast brunch lunch dinner supper snack meal dessert
   morning afternoon evening night day time lunchtime dinnertime midday noon mid late hour pm oclock side left leftover
-  nothing else what you do kind sort type home now no sorry wait mean course lot lots plenty`;
+  nothing else what you do kind sort type home now no sorry wait mean course lot lots plenty
+  hungry starving peckish thirsty tired busy back quite pretty still even much anything everything something today`;
 
 /** The last word of a dish whose name can list its fillings: "ham and cheese sandwich". */
 export const DISH_WORDS = `sandwich sub wrap roll baguette panini toastie bagel biscuit muffin croissant mcmuffin burrito
@@ -54,7 +55,7 @@ export const FILLING_WORDS = `ham cheese egg bacon sausage chicken turkey beef s
   strawberry raisin oat honey lemon salt oil butter buttermilk cream`;
 
 /** Names that contain a connector and may be missing from the catalogue. */
-export const FIXED_NAMES = `sweet and sour, hot and sour, salt and vinegar, salt and pepper squid, gin and tonic, surf and turf,
+export const FIXED_NAMES = `sweet and sour, hot and sour, salt and vinegar, salt and pepper squid, surf and turf,
   bubble and squeak, bangers and mash, cookies and cream, toad in the hole, pigs in blankets, corn on the cob, chicken a la king,
   mac and cheese, macaroni and cheese, fish and chips, bread and butter pudding, peanut butter and jelly, peanut butter and jam,
   roast dinner, sunday roast, english breakfast, cooked breakfast, fry up, take out, pot roast`;

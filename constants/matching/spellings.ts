@@ -2,6 +2,8 @@
 const VARIANTS_BY_TERM: Record<string, string> = {
   and: 'n',
   barbecue: 'bbq barbeque',
+  // Cocktail bitters are not beer.
+  bitters: 'bitters',
   brioche: 'brioches',
   brownie: 'brownies',
   calorie: 'calories',
@@ -46,7 +48,7 @@ export const IRREGULAR_TERMS: ReadonlyMap<string, string> = new Map(
 
 /** Real words that are one edit from a different food, and so are never treated as typing errors. */
 export const UNCORRECTABLE_WORDS = `
-  macaron macaroon lactase chilled chicle pastis pastie pastry sherbet current cracked crackle pickled
+  bitters spaghettio macaron macaroon lactase chilled chicle pastis pastie pastry sherbet current cracked crackle pickled
   pickler battered buttered buttery creamed creamer peppered peppery sugared sugary lemony limeade
   orangeade honeyed gingered garlicky oniony cheesy custard mustang corned salted malted pollack
   biscotti granita marinade marinata tortelli tortellini spelled scallop chipper cropped

@@ -114,6 +114,9 @@ export const SIZE_BY_WORD: ReadonlyMap<string, 'small' | 'medium' | 'large'> = n
 /** The weight of each size relative to medium, for a food without its own measure. Model-labelled. */
 export const SIZE_FACTORS = { small: 0.7, medium: 1, large: 1.35 };
 
+/** The weight of a baby carrot or a pearl onion relative to an ordinary one. Model-labelled. */
+export const BABY_SIZE_FACTOR = 0.2;
+
 /** The weight of one piece, by the last word of a label, for a food without that measure. Model-labelled. */
 export const PIECE_WEIGHTS_G: ReadonlyMap<string, number> = new Map(
   Object.entries({
@@ -129,13 +132,23 @@ export const PIECE_WEIGHTS_G: ReadonlyMap<string, number> = new Map(
   }),
 );
 
-/** Names whose meaning depends on the unit. `count` is a number with no unit. */
-export const LABELS_BY_UNIT: readonly { name: string; units: string[]; label: string }[] = [
+/** A name whose meaning depends on the unit. The unit `count` is a number with no unit. */
+export interface UnitLabelRule {
+  name: string;
+  units: string[];
+  label: string;
+}
+
+export const RECIPE_LABEL_RULES: readonly UnitLabelRule[] = [
   { name: 'pepper', units: ['count', 'cup', 'slice', 'handful', 'pound'], label: 'bell pepper' },
   { name: 'red pepper', units: ['teaspoon', 'pinch', 'dash'], label: 'red pepper flakes' },
-  { name: 'chilli', units: ['bowl', 'plate', 'can', 'serving'], label: 'chilli con carne' },
-  { name: 'chip', units: ['bag', 'package', 'handful'], label: 'potato chips' },
-  { name: 'cocoa', units: ['mug', 'glass'], label: 'hot cocoa' },
-  { name: 'squash', units: ['glass'], label: 'orange squash' },
   { name: 'stock', units: ['cube'], label: 'stock cube' },
+];
+
+export const MEAL_LABEL_RULES: readonly UnitLabelRule[] = [
+  ...RECIPE_LABEL_RULES,
+  { name: 'chilli', units: ['bowl', 'plate', 'can', 'cup', 'serving'], label: 'chilli con carne' },
+  { name: 'chip', units: ['bag', 'package', 'handful'], label: 'potato chips' },
+  { name: 'cocoa', units: ['cup', 'mug', 'glass'], label: 'hot cocoa' },
+  { name: 'squash', units: ['glass'], label: 'orange squash' },
 ];

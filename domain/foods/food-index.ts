@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import type { Food } from './food';
-import { getTerm, splitTerms, splitWords } from './terms';
+import { collapseDoubleLetters, getTerm, splitTerms, splitWords } from './terms';
 
 /** A food's name or one of its aliases. */
 export interface IndexedName {
@@ -25,6 +25,8 @@ export interface FoodIndex {
   namesByWord: SearchableMap<IndexedName[]>;
   /** The names by their terms joined without spaces, so that "corn starch" equals "cornstarch". */
   namesByKey: Map<string, IndexedName[]>;
+  /** The terms by their spelling without double letters, so that "brocolli" finds "broccoli". */
+  termsBySingleLetters: Map<string, string>;
   /** The head terms of all foods. */
   headTerms: Set<string>;
 }
@@ -63,5 +65,8 @@ export function createFoodIndex(foods: readonly Food[]): FoodIndex {
       headTerms.add(headTerm);
     });
   }
-  return { namesByWord: SearchableMap.from(namesByWord), namesByKey, headTerms };
+  const termsBySingleLetters = new Map(
+    [...namesByWord.keys()].map((word) => [collapseDoubleLetters(word), getTerm(word)]),
+  );
+  return { namesByWord: SearchableMap.from(namesByWord), namesByKey, termsBySingleLetters, headTerms };
 }

@@ -10,13 +10,15 @@ export { createFoodIndex, type FoodIndex } from './food-index';
 export { matchFood } from './match';
 
 const MAX_RESULT_COUNT = 50;
+/** No name has more words, so a longer query can only be a label with neutral words, or a whole meal. */
+const MAX_QUERY_WORD_COUNT = 7;
 const MAX_SUGGESTION_COUNT = 3;
 const COMMON_TERMS = createTermSet(COMMON_FOOD_WORDS);
 const STOP_WORDS = new Set(['and', 'with', 'or', 'in', 'on', 'of', 'the']);
 
 /** The ranking costs of a name. The food with the cheapest name comes first. */
 const COSTS = {
-  prefix: 1.5,
+  prefix: 0.8,
   uncommonPrefix: 0.4,
   perMissingLetter: 0.02,
   perEdit: 3,
@@ -48,7 +50,10 @@ function findPrefixCosts(index: FoodIndex, word: string): WordCosts {
 function findTypoCosts(index: FoodIndex, word: string): WordCosts {
   const costs: WordCosts = new Map();
   if (word.length < 3) return costs;
-  for (const [similarWord, distance] of findSimilarWords(index, word, word.length < 6 ? 1 : 2)) {
+  const closeWords = findSimilarWords(index, word, 1);
+  const similarWords =
+    closeWords.size === 0 && word.length >= 6 ? findSimilarWords(index, word, 2) : closeWords;
+  for (const [similarWord, distance] of similarWords) {
     const editCount = distance + (similarWord.charAt(0) === word.charAt(0) ? 0 : 0.5);
     const rarityCost = COMMON_TERMS.has(similarWord) ? 0 : COSTS.uncommonPrefix;
     costs.set(similarWord, editCount * COSTS.perEdit + rarityCost);
@@ -136,13 +141,19 @@ function rankFoodsWithTypos(index: FoodIndex, words: readonly string[]): Food[] 
   );
 }
 
+function findRankedFoods(index: FoodIndex, words: readonly string[]): Food[] {
+  if (words.length > MAX_QUERY_WORD_COUNT) return [];
+  const foods = rankFoodsByWords(index, words);
+  if (foods.length > 0 || words.length < 2) return foods;
+  // "Straw ber" is the start of one word.
+  const joinedFoods = rankFoods(index, [findPrefixCosts(index, words.join(''))]);
+  return joinedFoods.length > 0 ? joinedFoods : rankFoodsWithTypos(index, removeFillerWords(words));
+}
+
 /** Returns up to 50 foods for a complete or partly typed query, best first. */
 export function searchFoods(index: FoodIndex, query: string): Food[] {
   if (query.length > MAX_LABEL_LENGTH) return [];
-  const words = splitWords(query);
-  let foods = rankFoodsByWords(index, words);
-  if (foods.length === 0 && words.length > 1) foods = rankFoodsByWords(index, [words.join('')]);
-  if (foods.length === 0 && words.length > 1) foods = rankFoodsWithTypos(index, removeFillerWords(words));
+  const foods = findRankedFoods(index, splitWords(query));
 
   const matchedFood = matchFood(index, query);
   return [...new Set(matchedFood ? [matchedFood, ...foods] : foods)].slice(0, MAX_RESULT_COUNT);

@@ -1,7 +1,7 @@
 import { UNCORRECTABLE_WORDS } from '../../constants/matching/spellings';
 import type { FoodIndex } from './food-index';
 import { isQualifierTerm } from './qualifiers';
-import { createTermSet, getTerm } from './terms';
+import { collapseDoubleLetters, createTermSet, getTerm } from './terms';
 
 const UNCORRECTABLE_TERMS = createTermSet(UNCORRECTABLE_WORDS);
 const MIN_CORRECTABLE_LENGTH = 5;
@@ -30,18 +30,14 @@ export function findSimilarWords(index: FoodIndex, word: string, maxDistance: nu
   return distances;
 }
 
-function collapseDoubleLetters(word: string): string {
-  return word.replace(/(.)\1/g, '$1');
-}
-
 function maskVowels(word: string): string {
   return word.replace(/[aeiouy]/g, '*');
 }
 
-function isLikelyTypo(word: string, candidate: string, distance: number): boolean {
+/** `candidate` is one edit from `word`. */
+function isLikelyTypo(word: string, candidate: string): boolean {
   if (word.charAt(0) !== candidate.charAt(0)) return false;
-  if (collapseDoubleLetters(word) === collapseDoubleLetters(candidate)) return true;
-  if (distance > 1) return false;
+
   if (listTranspositions(word).includes(candidate)) return true;
   if (Math.max(word.length, candidate.length) < MIN_LENGTH_FOR_LETTER_EDIT) return false;
   return word.length !== candidate.length || maskVowels(word) === maskVowels(candidate);
@@ -51,10 +47,12 @@ function isLikelyTypo(word: string, candidate: string, distance: number): boolea
 export function correctTerm(index: FoodIndex, term: string): string {
   const isKnown = index.namesByWord.has(term) || isQualifierTerm(term) || UNCORRECTABLE_TERMS.has(term);
   if (isKnown || term.length < MIN_CORRECTABLE_LENGTH) return term;
+  const doubledTerm = index.termsBySingleLetters.get(collapseDoubleLetters(term));
+  if (doubledTerm !== undefined) return doubledTerm;
   const [correction, ...otherCorrections] = new Set(
-    [...findSimilarWords(index, term, 2)]
-      .filter(([candidate, distance]) => isLikelyTypo(term, candidate, distance))
-      .map(([candidate]) => getTerm(candidate)),
+    [...findSimilarWords(index, term, 1).keys()]
+      .filter((candidate) => isLikelyTypo(term, candidate))
+      .map(getTerm),
   );
   return correction !== undefined && otherCorrections.length === 0 ? correction : term;
 }

@@ -36,3 +36,7 @@ export function splitTerms(text: string): string[] {
 export function createTermSet(text: string): ReadonlySet<string> {
   return new Set(splitTerms(text));
 }
+
+export function collapseDoubleLetters(word: string): string {
+  return word.replace(/(.)\1/g, '$1');
+}

@@ -1,4 +1,4 @@
-import { LABELS_BY_UNIT } from '../../constants/matching/units';
+import type { UnitLabelRule } from '../../constants/matching/units';
 import { isNeutralTerm } from '../foods/qualifiers';
 import { matchFood, type FoodIndex } from '../foods/search';
 import { splitTerms } from '../foods/terms';
@@ -11,17 +11,16 @@ import type { Amount } from './amount';
 export function resolveLabel(
   index: FoodIndex,
   label: string,
-  { quantity, unit, packageSize }: Amount,
+  amount: Amount,
+  rules: readonly UnitLabelRule[],
 ): string {
-  const container = packageSize?.container ?? unit ?? (quantity === null ? '' : 'count');
+  const unit = amount.container ?? amount.unit ?? (amount.quantity === null ? '' : 'count');
   const name = splitTerms(label)
     .filter((term) => !isNeutralTerm(term))
     .join(' ');
-  const impliedLabel = LABELS_BY_UNIT.find(
-    (rule) => rule.name === name && rule.units.includes(container),
-  )?.label;
+  const impliedLabel = rules.find((rule) => rule.name === name && rule.units.includes(unit))?.label;
   if (impliedLabel) return impliedLabel;
 
-  const cannedFood = container === 'can' ? matchFood(index, `canned ${label}`) : null;
+  const cannedFood = unit === 'can' ? matchFood(index, `canned ${label}`) : null;
   return cannedFood && cannedFood !== matchFood(index, label) ? `canned ${label}` : label;
 }

@@ -15,10 +15,18 @@ export interface Amount {
   unit: string | null;
   size: keyof typeof SIZE_FACTORS | null;
   /** The size of each counted package or piece: 15 ounces in "2 (15 ounce) cans". */
-  packageSize: (Measurement & { container: string | null }) | null;
+  packageSize: Measurement | null;
+  /** The unit that only holds a stated size: "can" in "2 (15 ounce) cans" and in "400 g can". */
+  container: string | null;
 }
 
-export const NO_AMOUNT: Amount = { quantity: null, unit: null, size: null, packageSize: null };
+export const NO_AMOUNT: Amount = {
+  quantity: null,
+  unit: null,
+  size: null,
+  packageSize: null,
+  container: null,
+};
 
 const UNIT_BY_SPELLING = new Map(
   Object.entries(UNITS).flatMap(([unit, { spellings }]) =>
@@ -35,6 +43,23 @@ const APPROXIMATION_WORDS = [
   'nearly',
   'almost',
   '~',
+];
+const CONTAINER_UNITS = [
+  'can',
+  'jar',
+  'bottle',
+  'package',
+  'bag',
+  'box',
+  'carton',
+  'container',
+  'pot',
+  'block',
+  'bar',
+  'sachet',
+  'piece',
+  'bunch',
+  'ball',
 ];
 const TIMES_WORDS = ['x', '×'];
 /** Words between a number and its unit that do not affect the amount. */
@@ -166,13 +191,30 @@ export function readAmount(tokens: readonly Token[], start: number): Parsed<Amou
   );
 
   if (packageSize) {
-    const sizeWithContainer = { ...packageSize.value, container: unit?.value ?? null };
-    return { value: { ...NO_AMOUNT, quantity: count.value, packageSize: sizeWithContainer }, end: position };
+    const container = unit?.value ?? null;
+    return {
+      value: { ...NO_AMOUNT, quantity: count.value, packageSize: packageSize.value, container },
+      end: position,
+    };
+  }
+  const amount = { ...NO_AMOUNT, quantity: count?.value ?? null, unit: unit?.value ?? null, size };
+  const container = isMeasurementUnit(amount.unit) ? readUnit(tokens, skipBrackets(tokens, position)) : null;
+  if (container && CONTAINER_UNITS.includes(container.value)) {
+    return { value: { ...amount, container: container.value }, end: container.end };
   }
   const fraction = count && unit && readTrailingFraction(tokens, position);
-  const quantity = count && count.value + (fraction?.value ?? 0);
+  if (!fraction) return { value: amount, end: position };
+  return { value: { ...amount, quantity: count.value + fraction.value }, end: fraction.end };
+}
+
+/** Adds "2 oz" to "1 lb". Returns null unless both are masses or both are volumes. */
+export function addMeasurements(first: Amount, second: Amount): Measurement | null {
+  const [firstUnit, secondUnit] = [first, second].map(({ unit }) => UNITS[unit ?? '']);
+  const dimension = firstUnit?.massG ? 'massG' : 'volumeMl';
+  const [firstSize, secondSize] = [firstUnit?.[dimension], secondUnit?.[dimension]];
+  if (!first.unit || !firstSize || !secondSize || secondSize >= firstSize) return null;
   return {
-    value: { quantity, unit: unit?.value ?? null, size, packageSize: null },
-    end: fraction?.end ?? position,
+    quantity: (first.quantity ?? 1) + ((second.quantity ?? 1) * secondSize) / firstSize,
+    unit: first.unit,
   };
 }

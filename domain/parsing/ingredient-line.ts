@@ -1,5 +1,7 @@
-import { isQualifierTerm } from '../foods/qualifiers';
+import { isNeutralTerm, isQualifierTerm } from '../foods/qualifiers';
+import { createTermSet } from '../foods/terms';
 import {
+  addMeasurements,
   isMassUnit,
   isMeasurementUnit,
   NO_AMOUNT,
@@ -9,15 +11,15 @@ import {
   type Amount,
   type Measurement,
 } from './amount';
-import { readQuantity } from './quantity';
+import { readQuantity, type Parsed } from './quantity';
 import { getWord, isWordToken, joinTokens, skipWords, splitTokens, type Token } from './tokens';
 
 export interface IngredientLine extends Amount {
   name: string;
   /** The remarks after the name, such as "finely chopped" and "optional". */
   notes: string[];
-  /** A second amount, in mass units: 65 grams in "1/2 cup (65 g) flour". */
-  statedMass: (Measurement & { isPerPiece: boolean }) | null;
+  /** An amount that says more than the first: 65 grams in "1/2 cup (65 g) flour", the sum of "1 lb 2 oz". */
+  exactAmount: (Measurement & { isPerPiece: boolean }) | null;
 }
 
 const MAX_LINE_LENGTH = 500;
@@ -38,13 +40,15 @@ const NOTE_WORDS = [
   'preferably',
 ];
 /** Units that can follow the name, as in "2 garlic cloves". */
-const TRAILING_UNITS = ['clove', 'stalk', 'rib', 'sprig', 'rasher'];
+const TRAILING_UNITS = ['clove', 'stalk', 'sprig', 'rasher'];
+const LEADING_ADJECTIVES =
+  createTermSet(`and whole long short firm ripe soft hard crisp crusty sweet tart lean dry dried ground hot
+  mild strong young low fat free bone in skin on`);
 const FRUIT_PARTS = ['juice', 'zest', 'rind', 'peel'];
 
+/** Returns true if the name has no noun yet: the "boneless" of "boneless, skinless chicken". */
 function isQualifierSegment(tokens: readonly Token[]): boolean {
-  return tokens.every(
-    ({ term }) => isQualifierTerm(term) || term === 'and' || term === 'free' || term === 'fat',
-  );
+  return tokens.every(({ term }) => isNeutralTerm(term) || LEADING_ADJECTIVES.has(term));
 }
 
 /** Returns true if a list of alternatives continues from `start`: the "peanut or" of "corn, peanut or canola oil". */
@@ -64,11 +68,16 @@ function splitSegments(tokens: readonly Token[]): Token[][] {
   let isInBrackets = false;
   let isNameComplete = false;
   tokens.forEach((token, position) => {
-    const isMark = NOTE_MARKS.includes(token.word);
+    // The hyphen of "red- or green-leaf" is not a dash.
+    const isMark = NOTE_MARKS.includes(token.word) && (token.word !== '-' || token.separator === ' ');
     const startsNote =
       isMark || NOTE_WORDS.includes(token.word) || readMeasurement(tokens, position) !== null;
     if (token.word === '(' || token.word === '[') isInBrackets = true;
-    if (startsNote && !isInBrackets && !isQualifierSegment(name.filter(isWordToken))) {
+    if (
+      startsNote &&
+      !isInBrackets &&
+      (token.word === 'for' || !isQualifierSegment(name.filter(isWordToken)))
+    ) {
       isNameComplete ||= !(token.word === ',' && isAlternativeList(tokens, position + 1));
     }
     if (!isInBrackets && !isNameComplete) name.push(token);
@@ -89,7 +98,7 @@ function findMeasurement(tokens: readonly Token[]): Measurement | null {
 }
 
 /** Finds a note that is only a mass, such as "about 1 pound" or "6 ounces each". */
-function findStatedMass(notes: readonly Token[][]): IngredientLine['statedMass'] {
+function findStatedMass(notes: readonly Token[][]): IngredientLine['exactAmount'] {
   for (const note of notes) {
     const measurement = readMeasurement(note, skipWords(note, 0, ['each', 'weighing']));
 
@@ -116,47 +125,53 @@ function moveFruitPartLast(tokens: readonly Token[]): readonly Token[] {
   return [...rest.slice(0, nameEnd), { ...part, text: part.word, separator: ' ' }, ...rest.slice(nameEnd)];
 }
 
-/** Skips "or 5 small" in "4 large or 5 small eggs", and a unit that is written twice. */
-function skipAlternativeAmount(tokens: readonly Token[], start: number, unit: string | null): number {
-  const repeatedUnit = readUnit(tokens, start);
-  if (repeatedUnit && repeatedUnit.value === unit && isMeasurementUnit(unit)) return repeatedUnit.end;
-  const orPosition = start + (isQualifierTerm(tokens[start]?.term ?? '') ? 1 : 0);
-  const isAlternative = ['or', 'plus', '+'].includes(getWord(tokens, orPosition));
-  const alternative = isAlternative ? readAmount(tokens, orPosition + 1) : null;
-  return alternative?.end ?? start;
+/** Reads the "2 oz" of "1 lb 2 oz", or the "plus 2 tbsp" of "1 cup plus 2 tbsp", and returns the total. */
+function readTotal(tokens: readonly Token[], { value, end }: Parsed<Amount>): Parsed<Measurement> | null {
+  const addition = readAmount(tokens, skipWords(tokens, end, ['plus', '+', 'and']));
+  const total = addition && addMeasurements(value, addition.value);
+  return total && { value: total, end: addition.end };
+}
+
+/** Skips the "or 5 small" of "4 large or 5 small eggs", and a unit that is written twice. */
+function skipAlternativeAmount(tokens: readonly Token[], { value, end }: Parsed<Amount>): number {
+  const repeatedUnit = readUnit(tokens, end);
+  if (repeatedUnit?.value === value.unit && isMeasurementUnit(value.unit)) return repeatedUnit.end;
+  const orPosition = end + (isQualifierTerm(tokens[end]?.term ?? '') ? 1 : 0);
+  return (getWord(tokens, orPosition) === 'or' ? readAmount(tokens, orPosition + 1)?.end : undefined) ?? end;
+}
+
+/** Returns the unit that ends a name, as in "garlic cloves". Only celery has ribs that are a unit. */
+function findTrailingUnit(name: readonly Token[]): string | null {
+  const unit = readUnit(name, name.length - 1)?.value ?? '';
+  if (isQualifierSegment(name.slice(0, -1))) return null;
+  return TRAILING_UNITS.includes(unit) || (unit === 'rib' && name.some(({ word }) => word === 'celery'))
+    ? unit
+    : null;
 }
 
 /** Reads the first amount of a recipe line, and separates the ingredient's name from the remarks about it. */
 export function parseIngredientLine(line: string): IngredientLine {
   const tokens = moveFruitPartLast(splitTokens(line.slice(0, MAX_LINE_LENGTH)));
   const start = skipWords(tokens, 0, BULLETS);
-  const parsed = readAmount(tokens, start);
-  const restStart = skipAlternativeAmount(tokens, parsed?.end ?? start, parsed?.value.unit ?? null);
+  const firstAmount = readAmount(tokens, start);
+  const total = firstAmount && readTotal(tokens, firstAmount);
+  const restStart = total?.end ?? (firstAmount ? skipAlternativeAmount(tokens, firstAmount) : start);
   const [nameSegment = [], ...notes] = splitSegments(tokens.slice(restStart));
-  let name = nameSegment.slice(skipWords(nameSegment, 0, ['of', 'each', ...NOTE_MARKS]));
-  let amount = parsed?.value ?? { ...NO_AMOUNT, ...findMeasurement(notes.flat()) };
+  const name = nameSegment.slice(skipWords(nameSegment, 0, ['of', 'each', ...NOTE_MARKS]));
 
-  if (name.length === 0 && parsed && amount.unit !== null) {
+  const amount = firstAmount?.value ?? { ...NO_AMOUNT, ...findMeasurement(notes.flat()) };
+  const exactAmount = total ? { ...total.value, isPerPiece: false } : findStatedMass(notes);
+  const parsedLine = { ...amount, name: joinTokens(name), notes: notes.map(joinTokens), exactAmount };
+  if (name.length === 0 && firstAmount && amount.unit !== null && !isMeasurementUnit(amount.unit)) {
     // In "4 whole cloves", the unit is the ingredient.
-    name = tokens.slice(parsed.end - 1, parsed.end);
-    amount = { ...amount, unit: null };
+    return {
+      ...parsedLine,
+      unit: null,
+      name: joinTokens(tokens.slice(firstAmount.end - 1, firstAmount.end)),
+    };
   }
-  const trailingUnit = name.length > 1 && amount.unit === null ? readUnit(name, name.length - 1) : null;
-  const nameBeforeUnit = name.slice(0, -1);
-  const isMeat = trailingUnit?.value === 'rib' && !name.some(({ word }) => word === 'celery');
-  if (
-    trailingUnit &&
-    TRAILING_UNITS.includes(trailingUnit.value) &&
-    !isMeat &&
-    !isQualifierSegment(nameBeforeUnit)
-  ) {
-    amount = { ...amount, unit: trailingUnit.value };
-    name = nameBeforeUnit;
-  }
-  return {
-    ...amount,
-    name: joinTokens(name),
-    notes: notes.map(joinTokens),
-    statedMass: findStatedMass(notes),
-  };
+  const trailingUnit = amount.unit === null ? findTrailingUnit(name) : null;
+  return trailingUnit
+    ? { ...parsedLine, unit: trailingUnit, name: joinTokens(name.slice(0, -1)) }
+    : parsedLine;
 }

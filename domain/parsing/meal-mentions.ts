@@ -1,11 +1,12 @@
 import { SALAD_LEAF_WORDS } from '../../constants/matching/speech';
-import { SIZE_BY_WORD } from '../../constants/matching/units';
+import { MEAL_LABEL_RULES, SIZE_BY_WORD } from '../../constants/matching/units';
 import type { Food } from '../foods/food';
 import { isNeutralTerm, isQualifierTerm } from '../foods/qualifiers';
 import { matchFood, type FoodIndex } from '../foods/search';
 import { createTermSet } from '../foods/terms';
 import { NO_AMOUNT, type Amount } from './amount';
 import { resolveLabel } from './amount-label';
+import { adjustDishParts } from './dish-parts';
 import { splitPhrases, type Phrase } from './meal-phrases';
 import { DISH_TERMS, getLastTerm, matchTokens, mergePhrases } from './phrase-merging';
 import { getWord, joinTokens, type Token } from './tokens';
@@ -15,22 +16,28 @@ export interface FoodMention {
   label: string;
   food: Food | null;
   amount: Amount;
+  /** The last word that joins the food to the one before it: "with" in "coffee with milk". Empty in a list. */
+  connector: string;
 }
 
 const SALAD_LEAF_TERMS = createTermSet(SALAD_LEAF_WORDS);
-/** After "no", these terms start the name of a product: "no sugar yogurt". */
+const ALLIUM_TERMS = ['onion', 'garlic'];
 const PRODUCT_CLAIM_TERMS = createTermSet('sugar fat salt added lactose gluten dairy alcohol');
 const MAX_RUN_NAME_LENGTH = 4;
 const MAX_RUN_LENGTH = 30;
 
+/** Returns true when "no" starts the name of a food: "no sugar yogurt", "no garlic pasta sauce". */
 function isProductClaim(phrase: Phrase): boolean {
-  const startsWithClaim = phrase.boundary === 'no' && PRODUCT_CLAIM_TERMS.has(getWord(phrase.nameTokens, 0));
-  return startsWithClaim && !PRODUCT_CLAIM_TERMS.has(getLastTerm(phrase));
+  const firstWord = getWord(phrase.nameTokens, 0);
+  if (phrase.boundary !== 'no') return false;
+  // With only two words, as in "no garlic sauce", the sauce was left out.
+  if (ALLIUM_TERMS.includes(firstWord)) return phrase.nameTokens.length > 2;
+  return PRODUCT_CLAIM_TERMS.has(firstWord) && !PRODUCT_CLAIM_TERMS.has(getLastTerm(phrase));
 }
 
 /** "Without onion and garlic" negates both, but the fries of "without onion and fries" were eaten. */
 function continuesNegation(phrase: Phrase): boolean {
-  const isAllium = ['onion', 'garlic'].includes(getLastTerm(phrase)) && !phrase.amount;
+  const isAllium = ALLIUM_TERMS.includes(getLastTerm(phrase)) && !phrase.amount;
   return phrase.boundary === 'or' || (isAllium && (phrase.boundary === 'and' || phrase.boundary === 'comma'));
 }
 
@@ -73,17 +80,24 @@ function findListedNames(index: FoodIndex, phrase: Phrase): Token[][] | null {
   return names.length > 2 || startsWithPlural ? names : null;
 }
 
-function createMention(index: FoodIndex, tokens: readonly Token[], statedAmount: Amount | null): FoodMention {
+function createMention(
+  index: FoodIndex,
+  tokens: readonly Token[],
+  statedAmount: Amount | null,
+  connector = '',
+): FoodMention {
   const amount = statedAmount ?? { ...NO_AMOUNT, size: SIZE_BY_WORD.get(getWord(tokens, 0)) ?? null };
-  const label = resolveLabel(index, joinTokens(tokens), amount);
-  return { label, food: matchFood(index, label), amount };
+  const label = resolveLabel(index, joinTokens(tokens), amount, MEAL_LABEL_RULES);
+  return { label, food: matchFood(index, label), amount, connector };
 }
 
 function createMentions(index: FoodIndex, phrase: Phrase): FoodMention[] {
   const { nameTokens, amount, boundary, boundaryTokens } = phrase;
   // What follows "from" is a shop or a restaurant, even if it has the name of a food.
   if (getWord(boundaryTokens, 0) === 'from') return [];
-  const mention = createMention(index, nameTokens, amount);
+  const isJoined = boundary === 'connector' || boundary === 'composition';
+  const connector = isJoined ? getWord(boundaryTokens, boundaryTokens.length - 1) : '';
+  const mention = createMention(index, nameTokens, amount, connector);
   if (mention.food) return [mention];
   if (boundary === 'context' || nameTokens.every(({ term }) => isNeutralTerm(term))) return [];
   const names = findListedNames(index, phrase);
@@ -104,10 +118,11 @@ function isRestated(index: FoodIndex, phrase: Phrase, next: Phrase | undefined):
 /** Lists the foods that `text` says were eaten, in order. */
 export function findFoodMentions(index: FoodIndex, text: string): FoodMention[] {
   const phrases = removeNegatedPhrases(mergePhrases(index, splitPhrases(index, text)));
-  return phrases.flatMap((phrase, position) => {
+  const mentions = phrases.flatMap((phrase, position) => {
     const next = phrases[position + 1];
     return isDescribedByIngredients(phrase, next) || isRestated(index, phrase, next)
       ? []
       : createMentions(index, phrase);
   });
+  return adjustDishParts(index, mentions);
 }

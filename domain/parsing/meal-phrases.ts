@@ -12,7 +12,7 @@ import { listFoodsByTerms } from '../foods/match';
 import { isQualifierTerm } from '../foods/qualifiers';
 import type { FoodIndex } from '../foods/search';
 import { splitWords } from '../foods/terms';
-import { NO_AMOUNT, readAmount, type Amount } from './amount';
+import { addMeasurements, NO_AMOUNT, readAmount, type Amount } from './amount';
 import { ARTICLES, type Parsed } from './quantity';
 import { getWord, isWordToken, splitTokens, type Token } from './tokens';
 
@@ -55,7 +55,7 @@ const BOUNDARY_BY_TEXT = new Map<string, Boundary>([
   ...listBoundaries(splitList(NEGATIONS), 'negation'),
   ...listBoundaries(['.', '!', '?', ';', '\n'], 'sentence'),
   ...listBoundaries([',', ':', '(', ')', '-', '+', '/', '•'], 'comma'),
-  ...listBoundaries(['and', 'n'], 'and'),
+  ...listBoundaries(['and'], 'and'),
   ...listBoundaries(['or', 'nor'], 'or'),
   ['no', 'no'],
 ]);
@@ -129,9 +129,11 @@ function readPhraseAmount(
   return quantity === null ? null : { value: { ...amount.value, unit: null }, end: unitStart };
 }
 
-/** Combines two amounts of one item: "half of a 12 oz can", "two slices of a large pizza". */
+/** Combines two amounts of one item: "half of a 12 oz can", "two slices of a large pizza", "1 lb 2 oz". */
 function combineAmounts(first: Amount | null, second: Amount): Amount {
   if (!first) return second;
+  const total = addMeasurements(first, second);
+  if (total) return { ...first, ...total };
   const isSecondVague = second.quantity === null || (second.unit === null && second.packageSize === null);
   if ((first.unit !== null || first.packageSize !== null) && isSecondVague) return first;
   return { ...second, quantity: (first.quantity ?? 1) * (second.quantity ?? 1) };

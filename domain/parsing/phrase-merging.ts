@@ -5,7 +5,7 @@ import { matchFood, type FoodIndex } from '../foods/search';
 import { createTermSet } from '../foods/terms';
 import { isMeasurementUnit } from './amount';
 import type { Phrase } from './meal-phrases';
-import { joinTokens, type Token } from './tokens';
+import { joinTokens, splitTokens, type Token } from './tokens';
 
 export const DISH_TERMS = createTermSet(DISH_WORDS);
 const FILLING_TERMS = createTermSet(FILLING_WORDS);
@@ -49,23 +49,27 @@ function isSplitDish(index: FoodIndex, first: Phrase, second: Phrase): boolean {
   return isFilling && (isSecondFilled || !isSecondKnown) && (!isPortioned || SLICED_DISH_TERMS.has(dishTerm));
 }
 
+/** Returns the tokens of both names, joined by "and" if the text has it, and else by a comma. */
+function joinNames(first: Phrase, second: Phrase): Token[] {
+  const conjunction = second.boundary === 'and' ? ' and ' : ', ';
+  return splitTokens(joinTokens(first.nameTokens) + conjunction + joinTokens(second.nameTokens));
+}
+
 /** Returns true when two neighbouring phrases name one food. */
 function isSameFood(index: FoodIndex, first: Phrase, second: Phrase): boolean {
   if (second.amount || first.nameTokens.length === 0 || second.nameTokens.length === 0) return false;
+  // "Pasta, which was gluten free".
+  if (getLastTerm(second) === 'free' && second.nameTokens.length === 2) return true;
   if (second.boundary !== 'and' && second.boundary !== 'comma') return false;
 
   // "Peeled, chopped cucumber".
   const isFirstModifier =
     first.nameTokens.every(({ term }) => isQualifierTerm(term)) && !matchTokens(index, first.nameTokens);
-  // "Milk (lactose-free)".
+  // "Spring onions (green part)".
   const isSecondModifier =
     second.boundary === 'comma' &&
     !matchTokens(index, second.nameTokens) &&
-    (getLastTerm(second) === 'free' ||
-      matchTokens(
-        index,
-        [...first.nameTokens, ...second.nameTokens].map((token) => ({ ...token, separator: ' ' })),
-      ) !== null);
+    matchTokens(index, joinNames(first, second)) !== null;
   return isFirstModifier || isSecondModifier || isSplitDish(index, first, second);
 }
 
@@ -73,19 +77,8 @@ function joinSplitNames(index: FoodIndex, phrases: readonly Phrase[]): Phrase[] 
   const joinedPhrases: Phrase[] = [];
   for (const phrase of phrases) {
     const previous = joinedPhrases[joinedPhrases.length - 1];
-    if (previous && isSameFood(index, previous, phrase)) {
-      const [boundaryToken] = phrase.boundaryTokens;
-      const comma =
-        boundaryToken?.word === '('
-          ? [{ ...boundaryToken, text: ',', separator: '' }]
-          : phrase.boundaryTokens;
-      const nameTokens = phrase.nameTokens.map((token, position) =>
-        position === 0 ? { ...token, separator: ' ' } : token,
-      );
-      previous.nameTokens = [...previous.nameTokens, ...comma, ...nameTokens];
-    } else {
-      joinedPhrases.push({ ...phrase });
-    }
+    if (previous && isSameFood(index, previous, phrase)) previous.nameTokens = joinNames(previous, phrase);
+    else joinedPhrases.push({ ...phrase });
   }
   return joinedPhrases;
 }

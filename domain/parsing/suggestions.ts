@@ -1,4 +1,4 @@
-import type { SuggestedItem } from '../api/meal-items';
+import { MAX_MEAL_TEXT_LENGTH, type SuggestedItem } from '../api/meal-items';
 import { clampPortion } from '../foods/portion';
 import { matchFood, searchFoods, type FoodIndex } from '../foods/search';
 import { createFoodPortion, type DraftItemInput } from '../meals/draft';
@@ -19,6 +19,7 @@ export function matchSuggestions(index: FoodIndex, items: readonly SuggestedItem
 
 /** Returns the items of a search query that names several foods or an amount, or null for a plain search. */
 export function parseMealQuery(index: FoodIndex, query: string): DraftItemInput[] | null {
+  if (query.length > MAX_MEAL_TEXT_LENGTH) return null;
   // One word cannot hold both an amount and a name.
   if (!/[\s,\d]/.test(query.trim()) || matchFood(index, query)) return null;
   const mentions = findFoodMentions(index, query);

@@ -1,5 +1,11 @@
 import { COOKED_TO_DRY_WEIGHT_RATIOS, DRY_GRAMS_PER_CUP } from '../../constants/foods/cooking-ratios';
-import { EQUIVALENT_UNITS, PIECE_WEIGHTS_G, SIZE_FACTORS, UNITS } from '../../constants/matching/units';
+import {
+  BABY_SIZE_FACTOR,
+  EQUIVALENT_UNITS,
+  PIECE_WEIGHTS_G,
+  SIZE_FACTORS,
+  UNITS,
+} from '../../constants/matching/units';
 import type { Food, HouseholdMeasure } from '../foods/food';
 import { UNMATCHED_PORTION_G } from '../foods/portion';
 import { splitTerms } from '../foods/terms';
@@ -106,7 +112,9 @@ export function calculateWeight(food: Food | null, amount: Amount, label: string
   }
   if (unit !== null) return weighUnits(food, amount, unit);
   if (quantity === null) return weighServings(food, SIZE_FACTORS[size ?? 'medium']);
-  return weighNamedPieces(food, quantity, label) ?? weighPieces(food, amount);
+  const isBabySized = /\b(baby|pearl)\b/i.test(label) && findMeasure(food, 'medium') !== undefined;
+  const weight = weighNamedPieces(food, quantity, label) ?? weighPieces(food, amount);
+  return isBabySized ? { weightG: weight.weightG * BABY_SIZE_FACTOR, isGuessed: true } : weight;
 }
 
 /** Converts a dry `amount` of a food that is stored as cooked to cooked grams. Null for any other food. */

@@ -1,5 +1,6 @@
+import { RECIPE_LABEL_RULES } from '../../constants/matching/units';
 import type { Food } from '../foods/food';
-import { isNeutralTerm } from '../foods/qualifiers';
+import { isNeutralTerm, removeNeutralPhrases } from '../foods/qualifiers';
 import { matchFood, type FoodIndex } from '../foods/search';
 import { createTermSet, splitTerms } from '../foods/terms';
 import { resolveLabel } from '../parsing/amount-label';
@@ -12,11 +13,14 @@ export interface IngredientMatch {
 }
 
 /** A note with one of these terms describes a different product: "milk (lactose-free)". */
-const PRODUCT_CHANGE_TERMS = createTermSet('lactose gluten dairy wheat infused vegan flavoured fodmap');
+const PRODUCT_CHANGE_TERMS = createTermSet('free lactose gluten infused vegan flavoured fodmap');
 /** A note with one of these terms may add FODMAPs, or limit the part that is used. */
 const CONTENT_HINT_TERMS = createTermSet('garlic onion honey syrup part top');
 /** In a note, these terms say what the cook does, not what was bought: "potatoes, mashed". */
 const PREPARATION_TERMS = createTermSet('mashed fried whipped scrambled dried ground stewed pureed');
+const FORM_PATTERN = /^(dried|canned|tinned|pickled|candied|sweetened)$/i;
+/** A note that offers a choice: "gluten-free if needed". The line keeps its own food, as the safer assumption. */
+const OPTION_PATTERN = /\b(or|if|use|preferably|ideally|optional|such|like|substitute|sub|for)\b/i;
 /** After "A or B", these terms may belong to both alternatives: "corn or canola oil". */
 const SHARED_HEAD_TERMS =
   createTermSet(`oil stock broth juice flour sauce vinegar jelly jam powder paste puree
@@ -34,12 +38,15 @@ function matchAlternatives(index: FoodIndex, name: string): IngredientMatch | nu
     .slice(1)
     .map((_, position) => matchFood(index, [...firstTerms, ...lastTerms.slice(position + 1)].join(' ')));
   const firstFood = matchFood(index, firstTerms.join(' '));
+  const isLastCompound = lastTerms.filter((term) => !isNeutralTerm(term)).length > 1;
   const mayShareHead =
-    lastTerms.filter((term) => !isNeutralTerm(term)).length > 1 &&
+    isLastCompound &&
     SHARED_HEAD_TERMS.has(lastTerms[lastTerms.length - 1] ?? '') &&
     firstFood?.category !== lastFood?.category;
   const food = completedFoods.find(Boolean) ?? (mayShareHead ? null : firstFood);
-  return food ? { food, isUncertain: food.rating !== lastFood?.rating } : null;
+  if (food) return { food, isUncertain: food.rating !== lastFood?.rating };
+  // An unknown first alternative is usually a variety of the last: "strozzapreti or penne pasta".
+  return lastFood && isLastCompound && !firstFood ? { food: lastFood, isUncertain: true } : null;
 }
 
 function matchName(index: FoodIndex, name: string): IngredientMatch | null {
@@ -47,29 +54,31 @@ function matchName(index: FoodIndex, name: string): IngredientMatch | null {
   return food ? { food, isUncertain: false } : matchAlternatives(index, name);
 }
 
-/** Returns true if a note, other than an alternative such as "or oat milk", has one of `terms` that `food` lacks. */
-function hasNoteTerm({ notes }: IngredientLine, food: Food, terms: ReadonlySet<string>): boolean {
+/** Returns true if `note` has one of `terms`, and the name of `food` does not. */
+function addsTerm(note: string, food: Food, terms: ReadonlySet<string>): boolean {
   const foodTerms = splitTerms(food.name);
-  return notes
-    .map(splitTerms)
-    .some(
-      (noteTerms) =>
-        noteTerms[0] !== 'or' && noteTerms.some((term) => terms.has(term) && !foodTerms.includes(term)),
-    );
+  return removeNeutralPhrases(splitTerms(note)).some((term) => terms.has(term) && !foodTerms.includes(term));
 }
 
 /** Matches the line's name, unless a note such as "canned" or "green tops only" selects another food. */
 export function matchIngredient(index: FoodIndex, line: IngredientLine): IngredientMatch | null {
-  const name = resolveLabel(index, line.name, line);
+  const [firstNote = ''] = line.notes;
+  // "Apricots, dried" says what was bought, but "lettuce, washed, dried" does not.
+  const formPrefix = FORM_PATTERN.test(firstNote) ? `${firstNote} ` : '';
+  const name = resolveLabel(index, formPrefix + line.name, line, RECIPE_LABEL_RULES);
   const match = matchName(index, name);
-  const notedFood = line.notes
+
+  const definiteNotes = line.notes.filter((note) => !OPTION_PATTERN.test(note));
+  const notedFood = definiteNotes
     .filter((note) => !splitTerms(note).every((term) => isNeutralTerm(term) || PREPARATION_TERMS.has(term)))
     .map((note) => matchFood(index, `${note} ${name}`))
     .find((food) => food && food !== match?.food);
   if (notedFood) return { food: notedFood, isUncertain: false };
-  if (!match || hasNoteTerm(line, match.food, PRODUCT_CHANGE_TERMS)) return null;
-  return {
-    food: match.food,
-    isUncertain: match.isUncertain || hasNoteTerm(line, match.food, CONTENT_HINT_TERMS),
-  };
+  if (!match || definiteNotes.some((note) => addsTerm(note, match.food, PRODUCT_CHANGE_TERMS))) return null;
+
+  const mayDiffer = line.notes.some(
+    (note) =>
+      addsTerm(note, match.food, CONTENT_HINT_TERMS) || addsTerm(note, match.food, PRODUCT_CHANGE_TERMS),
+  );
+  return { food: match.food, isUncertain: match.isUncertain || mayDiffer };
 }

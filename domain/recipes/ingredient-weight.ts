@@ -18,17 +18,17 @@ const COOKED_TERMS = createTermSet(
   'cooked precooked boiled steamed leftover canned prepared microwave fresh ready',
 );
 const DRY_TERMS = createTermSet('dry dried uncooked raw soaked');
+const PULSE_CATEGORIES = ['Beans', 'Lentils and chickpeas'];
 const UNDRAINED_FOOD_IDS = ['baked-beans', 'refried-beans', 'tomatoes-canned'];
 
 /** Prefers a stated mass, such as the 65 g of "1/2 cup (65 g) flour", to a volume or a count. */
 function getMostExactAmount(line: IngredientLine): Amount {
-  const { quantity, unit, packageSize, statedMass } = line;
-  if (!statedMass || packageSize || isMassUnit(unit)) return line;
-  const pieceCount = statedMass.isPerPiece ? (quantity ?? 1) : 1;
-  const isContainer = unit === 'can' || unit === 'jar';
-  return isContainer
-    ? { ...NO_AMOUNT, quantity, packageSize: { ...statedMass, container: unit } }
-    : { ...NO_AMOUNT, unit: statedMass.unit, quantity: statedMass.quantity * pieceCount };
+  const { quantity, unit, packageSize, exactAmount } = line;
+  if (!exactAmount || packageSize || (isMassUnit(unit) && exactAmount.unit !== unit)) return line;
+  if (unit === 'can' || unit === 'jar')
+    return { ...NO_AMOUNT, quantity, packageSize: exactAmount, container: unit };
+  const pieceCount = exactAmount.isPerPiece ? (quantity ?? 1) : 1;
+  return { ...NO_AMOUNT, unit: exactAmount.unit, quantity: exactAmount.quantity * pieceCount };
 }
 
 /** Guesses the weight of "salt to taste" or "rice, to serve". */
@@ -41,21 +41,24 @@ function weighUnstatedAmount(food: Food | null, { name, notes }: IngredientLine,
 }
 
 /** A can's label states the weight with its liquid, but the catalogue's values are for the drained food. */
-function isDrained(food: Food, { notes }: IngredientLine, { packageSize }: Amount): boolean {
+function isDrained(food: Food, { notes }: IngredientLine, { container }: Amount): boolean {
   const noteText = notes.join(' ').toLowerCase();
-  const isCan = packageSize?.container === 'can' || packageSize?.container === 'jar';
+  const isCan = container === 'can' || container === 'jar';
   if (!isCan || noteText.includes('drained weight') || UNDRAINED_FOOD_IDS.includes(food.id)) return false;
-  return /\bdrained\b/.test(noteText) || food.category === 'Pulses and soya';
+  return /\bdrained\b/.test(noteText) || PULSE_CATEGORIES.includes(food.category);
 }
 
 /**
  * Recipes weigh grains dry, and a note such as "cooked al dente" says what to do with that dry weight.
  * Beans that are also sold in cans are dry only if the line says so.
  */
-function isWeighedDry(food: Food, { name, notes }: IngredientLine, { packageSize }: Amount): boolean {
+function isWeighedDry(food: Food, { name, notes }: IngredientLine, { unit, container }: Amount): boolean {
   const nameTerms = splitTerms(name);
-  if (packageSize?.container === 'can' || nameTerms.some((term) => COOKED_TERMS.has(term))) return false;
-  const isSoldInCans = food.measures.some(({ unit }) => unit === 'can');
+  // "2 cups rice (cooked)" measures the cooked food.
+  const isMeasuredCooked = unit === 'cup' && notes[0]?.toLowerCase() === 'cooked';
+  if (container === 'can' || isMeasuredCooked || nameTerms.some((term) => COOKED_TERMS.has(term)))
+    return false;
+  const isSoldInCans = food.measures.some((measure) => measure.unit === 'can');
   return !isSoldInCans || [...nameTerms, ...notes.flatMap(splitTerms)].some((term) => DRY_TERMS.has(term));
 }
 

@@ -1,5 +1,6 @@
 import { clampPortion, MAX_PORTION_G } from '../foods/portion';
 import { matchFood, type FoodIndex } from '../foods/search';
+import { createTermSet, splitTerms } from '../foods/terms';
 import { createFoodPortion, type DraftItemInput } from '../meals/draft';
 import { parseIngredientLine, type IngredientLine } from '../parsing/ingredient-line';
 import { matchIngredient } from './ingredient-match';
@@ -12,13 +13,16 @@ export interface RecipePortion {
   servingsEaten: number;
 }
 
-const HEADING_PATTERN = /^(for (the|a)\b|to (serve|garnish|finish|decorate)$|ingredients$|#)/i;
+const HEADING_PATTERN = /^(for (the|a)\b|to (serve|garnish|finish|decorate|assemble)$|#)|:$/i;
+const SECTION_NAMES =
+  createTermSet(`ingredients sauce dressing salad filling topping garnish marinade glaze frosting icing
+  base crust dough batter cake soup assembly equipment`);
 
-/** Returns true for a blank line or a section heading, such as "For the sauce:". */
+/** Returns true for a line with no words, or a section heading such as "For the sauce:" or "Dressing". */
 function isHeading(text: string): boolean {
-  const hasContentAfterColon = /:\s?\S/.test(text);
   if (!/\p{L}/u.test(text)) return true;
-  return !hasContentAfterColon && !/^\d/.test(text) && (text.endsWith(':') || HEADING_PATTERN.test(text));
+  if (/^\d|:\s?\S/.test(text)) return false;
+  return HEADING_PATTERN.test(text) || SECTION_NAMES.has(splitTerms(text).join(' '));
 }
 
 /** Removes the heading from "For the glaze: 2 tbsp honey" or "Optional: chives". */
@@ -43,7 +47,7 @@ function splitFoodList(index: FoodIndex, text: string): IngredientLine[] {
   if (names.length === 1) return [line];
   const quantity = line.quantity && line.quantity / (/\beach\b/i.test(text) ? 1 : names.length);
   const notes = line.notes.filter((note) => !listedNames.some((name) => note.includes(name)));
-  return names.map((name) => ({ ...line, name, quantity, notes, statedMass: null }));
+  return names.map((name) => ({ ...line, name, quantity, notes, exactAmount: null }));
 }
 
 /** Converts each ingredient line to the grams eaten. A line with no matching food becomes an unmatched item. */
@@ -67,9 +71,10 @@ export function convertRecipeToItems(
         const eatenG = weightG * eatenShare;
         const portionG = clampPortion(eatenG);
         const isUncertain = isGuessed || eatenG > MAX_PORTION_G || (match?.isUncertain ?? false);
-        return match
-          ? { ...createFoodPortion(match.food, portionG), isUncertain }
-          : { label: line.name || text, portionG, food: null, isUncertain };
+        if (match) return { ...createFoodPortion(match.food, portionG), isUncertain };
+        // A name that matches alone was refused because of a note, so the label keeps the notes.
+        const label = matchFood(index, line.name) ? [line.name, ...line.notes].join(', ') : line.name;
+        return { label: label || text, portionG, food: null, isUncertain };
       }),
     );
 }

@@ -53,6 +53,7 @@ export const BAKING: FoodCategory = {
         'unsweetened cocoa',
         'cacao powder',
         'dutch-process cocoa',
+        'cacao',
       ],
       servingG: 8,
       measuresG: { tablespoon: 5.4, cup: 86 },

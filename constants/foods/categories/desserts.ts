@@ -65,6 +65,7 @@ export const DESSERTS: FoodCategory = {
         'hard candy',
         'boiled sweets',
         'marshmallows',
+        'liquorice',
       ],
       servingG: 30,
       measuresG: { piece: 4, handful: 30 },

@@ -25,6 +25,8 @@ export const GRAINS: FoodCategory = {
         'sticky rice',
         'steamed rice',
         'boiled rice',
+        'carnaroli rice',
+        'paella rice',
       ],
       servingG: 180,
       measuresG: { cup: 158, bowl: 200 },

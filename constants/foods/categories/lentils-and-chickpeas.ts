@@ -9,7 +9,7 @@ export const LENTILS_AND_CHICKPEAS: FoodCategory = {
       id: 'chickpeas-boiled',
       name: 'Chickpeas, boiled',
       emoji: '🫘',
-      aliases: ['dried chickpeas', 'chana', 'chana dal'],
+      aliases: ['dried chickpeas', 'chana', 'chana dal', 'dried garbanzo beans'],
       servingG: 120,
       measuresG: { cup: 164 },
       fructose: citeMeasured('BLS 4.0', 'G770432 Chick pea mature, boiled', { fructose: 0.1, glucose: 0.52 }),

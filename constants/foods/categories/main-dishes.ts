@@ -18,7 +18,7 @@ export const MAIN_DISHES: FoodCategory = {
       id: 'pizza-pepperoni',
       name: 'Pizza, pepperoni',
       emoji: '🍕',
-      aliases: ['meat pizza', 'sausage pizza'],
+      aliases: ['meat pizza', 'sausage pizza', 'pizza with pepperoni'],
       servingG: 222,
       measuresG: { slice: 111, medium: 480 },
       ingredientsG: { 'pizza-cheese': 90, salami: 10 },
@@ -134,7 +134,13 @@ export const MAIN_DISHES: FoodCategory = {
       id: 'burrito',
       name: 'Burrito',
       emoji: '🌯',
-      aliases: ['chicken burrito', 'beef burrito', 'bean burrito'],
+      aliases: [
+        'chicken burrito',
+        'beef burrito',
+        'bean burrito',
+        'bean and cheese burrito',
+        'breakfast burrito',
+      ],
       servingG: 320,
       measuresG: { medium: 320 },
       ingredientsG: {
@@ -151,7 +157,7 @@ export const MAIN_DISHES: FoodCategory = {
       id: 'tacos',
       name: 'Tacos',
       emoji: '🌮',
-      aliases: ['beef tacos', 'chicken tacos'],
+      aliases: ['beef tacos', 'chicken tacos', 'soft taco'],
       servingG: 200,
       measuresG: { piece: 100 },
       ingredientsG: {

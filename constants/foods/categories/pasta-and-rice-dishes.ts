@@ -64,7 +64,7 @@ export const PASTA_AND_RICE_DISHES: FoodCategory = {
       id: 'macaroni-cheese',
       name: 'Macaroni cheese',
       emoji: '🧀',
-      aliases: ['mac and cheese', 'macaroni and cheese', 'mac n cheese'],
+      aliases: ['mac and cheese', 'macaroni and cheese', 'mac n cheese', 'macaroni with cheese'],
       servingG: 280,
       measuresG: { bowl: 280, cup: 230 },
       ingredientsG: { 'pasta-wheat-cooked': 50, 'white-sauce': 42, cheddar: 8 },

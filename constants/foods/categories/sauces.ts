@@ -20,6 +20,7 @@ export const SAUCES: FoodCategory = {
         'fish stock',
         'bone broth',
         'low-sodium chicken broth',
+        'stock granules',
       ],
       servingG: 240,
       measuresG: { cup: 240, can: 410 },

@@ -53,7 +53,7 @@ export const SNACKS: FoodCategory = {
       id: 'tortilla-chips',
       name: 'Tortilla chips, plain',
       emoji: '🌽',
-      aliases: ['tortilla chips', 'corn chips'],
+      aliases: ['tortilla chips', 'corn chips', 'corn tortilla chips'],
       servingG: 30,
       measuresG: { handful: 15, piece: 2.5, cup: 26 },
       ...fillSubgroups(estimateFromFood('cornmeal', 0.75, 'the share of maize')),

@@ -115,7 +115,7 @@ export const SOUPS_AND_SALADS: FoodCategory = {
       id: 'fries',
       name: 'Chips (French fries)',
       emoji: '🍟',
-      aliases: ['chips', 'french fries', 'fries', 'hot chips', 'oven chips'],
+      aliases: ['chips', 'french fries', 'fries', 'hot chips', 'oven chips', 'potato fries'],
       servingG: 117,
       measuresG: { medium: 117, small: 71, large: 154, piece: 5, cup: 60 },
       fructose: citeMeasured('BLS 4.0', 'K130492 Potato chips/french fries, deep-frozen, deep-fried', {

@@ -31,6 +31,8 @@ export const SWEETENERS: FoodCategory = {
         'glucose syrup',
         'light corn syrup',
         'corn syrup',
+        'cinnamon sugar',
+        'vanilla sugar',
       ],
       servingG: 8,
       measuresG: { teaspoon: 4.2, cup: 200, cube: 2.3 },
