@@ -10,6 +10,7 @@ import { createFakeAlerts } from './fakes/alerts';
 import { createFakeControls } from './fakes/controls';
 import { BrowserPanelLayout, PhonePanelLayout } from './panel/PanelLayouts';
 import { PreviewAlert } from './preview/PreviewAlert';
+import './preview/preview.css';
 
 const controls = createFakeControls();
 const previewAlerts = createFakeAlerts();

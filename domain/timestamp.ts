@@ -1,7 +1,7 @@
 import { parseISO, set } from 'date-fns';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
-import { formatRelativeDate, parseCalendarDate, toCalendarDate, type CalendarDate } from './calendar';
+import { formatRelativeDate, parseCalendarDate, type CalendarDate } from './calendar';
 
 /** An instant and the UTC offset where it was logged, so that its day and time do not move with travel. */
 export const timestampSchema = z.object({
@@ -17,9 +17,8 @@ export function createTimestamp(date: Date): Timestamp {
   return { epochMs: date.getTime(), utcOffsetMinutes: 0 - date.getTimezoneOffset() };
 }
 
-/** Returns `now` when `date` is today, and otherwise the current time of day on `date`. */
+/** Returns the time of day of `now` on `date`. */
 export function createTimestampOnDate(date: CalendarDate, now: Date): Timestamp {
-  if (date === toCalendarDate(now)) return createTimestamp(now);
   return createTimestamp(set(parseCalendarDate(date), { hours: now.getHours(), minutes: now.getMinutes() }));
 }
 

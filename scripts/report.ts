@@ -17,3 +17,15 @@ export function printReport(title: string, rows: readonly ReportRow[]): void {
     console.log(`  ${metric.padEnd(metricWidth)}  ${result}${target ? `  (target: ${target})` : ''}`);
   }
 }
+
+/** Returns the entries of `reports` that `names` lists, or all of them when it is empty. */
+export function selectReports<Report>(
+  reports: Record<string, Report>,
+  names: readonly string[],
+): [string, Report][] {
+  const unknownName = names.find((name) => !Object.hasOwn(reports, name));
+  if (unknownName) {
+    throw new RangeError(`name must be one of ${Object.keys(reports).join(', ')}, received ${unknownName}`);
+  }
+  return Object.entries(reports).filter(([name]) => names.length === 0 || names.includes(name));
+}

@@ -28,7 +28,7 @@ function describeLowPortion(
   if (!isFullyEstimated(food)) {
     return { title: 'No low amount is known', detail: 'An amount is unknown, or an ingredient is flagged.' };
   }
-  if (lowPortionG >= MAX_PORTION_G) return { title: 'Low at any amount' };
+  if (lowPortionG >= MAX_PORTION_G) return { title: 'Low at any usual amount' };
   return { title: `Low up to about ${formatPortion(lowPortionG)}`, detail };
 }
 

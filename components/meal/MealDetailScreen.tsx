@@ -21,7 +21,7 @@ import { labelMeal } from '../../domain/meals/label';
 import { calculateLoad } from '../../domain/meals/load';
 import type { Meal, MealItem, MealMethod } from '../../domain/meals/meal';
 import { getMealTypeLabel } from '../../domain/meals/summary';
-import { formatDateAndTime, getCalendarDate } from '../../domain/timestamp';
+import { createTimestamp, formatDateAndTime, getCalendarDate } from '../../domain/timestamp';
 import { useDeleteMeal, useMealQuery } from '../../hooks/meals/useMeal';
 import { useOpenMealReview } from '../../hooks/meals/useMealDraft';
 import { useReviewPortions } from '../../hooks/meals/useQuickLog';
@@ -64,7 +64,7 @@ function LoggedItem({ item: { label, food, portionG } }: { item: MealItem }): Re
 function MealContent({ meal }: { meal: Meal }): ReactElement {
   const router = useRouter();
   const today = useToday();
-  const { photoStore } = useServices();
+  const { clock, photoStore } = useServices();
   const dayQuery = useDiaryDayQuery(getCalendarDate(meal.eatenAt));
   const reviewPortions = useReviewPortions();
   const origin = meal.challengeDayId === null ? METHOD_DESCRIPTIONS[meal.method] : 'Planned challenge dose';
@@ -103,9 +103,11 @@ function MealContent({ meal }: { meal: Meal }): ReactElement {
       <ListCard>
         <ListRow
           leading={<Tile icon="repeat" />}
-          title="Eat again"
+          title="Eat again today"
           hasChevron
-          onPress={() => reviewPortions.mutate(meal.items)}
+          onPress={() =>
+            reviewPortions.mutate({ portions: meal.items, eatenAt: createTimestamp(clock.getNow()) })
+          }
         />
         <ListRow
           leading={<Tile icon="star-outline" />}

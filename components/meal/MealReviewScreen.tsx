@@ -47,7 +47,11 @@ function DraftDetails({ draft }: { draft: MealDraft }): ReactElement {
         {photo && (
           <SwitchRow
             title="Keep photo"
-            subtitle="Stored only on this phone"
+            subtitle={
+              draft.queuedInput?.kind === 'photo'
+                ? 'Needed until this meal is finished'
+                : 'Stored only on this phone'
+            }
             isOn={photo.isKept}
             onChange={(isKept) => editDraft(() => ({ photo: { ...photo, isKept } }))}
           />

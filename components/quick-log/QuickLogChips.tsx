@@ -32,7 +32,7 @@ export function QuickLogChips({ history, rowCount }: QuickLogChipsProps): ReactE
       label={name}
       aria-label={`Log ${name}`}
       onPress={() => quickLog.mutate({ description: name, portions: items })}
-      longPress={{ label: 'Adjust first', onLongPress: () => reviewPortions.mutate(items) }}
+      longPress={{ label: 'Adjust first', onLongPress: () => reviewPortions.mutate({ portions: items }) }}
     />
   ));
   const foodChips = [...history.pinnedFoods, ...frequentFoods].map((food) => {

@@ -42,7 +42,10 @@ export function RepeatMealSection({ latestMeals }: { latestMeals: Meal[] }): Rea
             trailing={<Icon name="plus-circle-outline" color="action" />}
             aria-label={`Eat again: ${summarizeItems(meal.items)}`}
             onPress={() => repeatMeal(meal)}
-            longPress={{ label: 'Adjust first', onLongPress: () => reviewPortions.mutate(meal.items) }}
+            longPress={{
+              label: 'Adjust first',
+              onLongPress: () => reviewPortions.mutate({ portions: meal.items }),
+            }}
           />
         ))}
       </ListCard>

@@ -5,16 +5,10 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Button, Chip, ListCard, Row, StateView, TallSheet, useGoBack } from '../../design-system';
 import { SYMPTOM_LABELS, SYMPTOM_TYPES, type Symptom } from '../../domain/symptoms/symptom';
 import { createSymptoms, symptomFormSchema, type SymptomForm } from '../../domain/symptoms/symptom-form';
-import {
-  createTimestamp,
-  createTimestampOnDate,
-  getCalendarDate,
-  isTooFarInFuture,
-  timestampSchema,
-} from '../../domain/timestamp';
+import { createTimestamp, getCalendarDate, isTooFarInFuture, timestampSchema } from '../../domain/timestamp';
 import { useChangeSymptoms, useSymptomQuery } from '../../hooks/symptoms/useSymptoms';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useSelectedDate } from '../../hooks/useSelectedDate';
+import { useEntryTimeGetter } from '../../hooks/useSelectedDate';
 import { useNow, useToday } from '../../providers/NowProvider';
 import { useServices } from '../../providers/services';
 import { TimestampRow } from '../shared/DateTimeRow';
@@ -167,12 +161,9 @@ function SymptomEditor({ defaultValues, editedSymptom }: SymptomEditorProps): Re
 
 /** `atEpochMs` sets the time of the entry, which is otherwise the current time of day on the day in view. */
 function NewSymptomSheet({ atEpochMs }: { atEpochMs: number | undefined }): ReactElement {
-  const { clock } = useServices();
-  const date = useSelectedDate();
+  const getEntryTime = useEntryTimeGetter();
   const [occurredAt] = useState(() =>
-    atEpochMs === undefined
-      ? createTimestampOnDate(date, clock.getNow())
-      : createTimestamp(new Date(atEpochMs)),
+    atEpochMs === undefined ? getEntryTime() : createTimestamp(new Date(atEpochMs)),
   );
   return (
     <SymptomEditor defaultValues={{ types: [], severity: null, occurredAt, stoolForm: null, notes: '' }} />

@@ -29,6 +29,7 @@ export function ScreenBody({
         enabled={isFocused}
         bottomOffset={footerHeight + spacing.xxxl}
         tabIndex={0}
+        nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) }]}

@@ -98,6 +98,8 @@ export function createMealFromDraft(draft: MealDraft, photoPath: string | null, 
     items: listValidItems(draft.items),
     notes: draft.notes.trim(),
     photoPath,
+    // A queued photo that is not kept cannot be analysed later.
+    queuedInput: draft.queuedInput?.kind === 'photo' && photoPath === null ? null : draft.queuedInput,
     createdAt: draft.createdAt ?? now.getTime(),
     updatedAt: now.getTime(),
   };

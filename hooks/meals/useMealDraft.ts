@@ -7,11 +7,10 @@ import {
   type DraftItemInput,
   type MealDraft,
 } from '../../domain/meals/draft';
-import { createTimestampOnDate } from '../../domain/timestamp';
 import { useScreenStore } from '../../providers/ScreenStateProvider';
 import { useServices } from '../../providers/services';
 import { queryKeys } from '../query-keys';
-import { useSelectedDate } from '../useSelectedDate';
+import { useEntryTimeGetter } from '../useSelectedDate';
 
 export const MEAL_REVIEW_ROUTE = '/meal/review';
 
@@ -29,10 +28,10 @@ export function useInitialMealDraftQuery(): UseQueryResult<MealDraft | null> {
 
 /** Returns a function that builds a draft on the day in view, at the current time of day. */
 export function useCreateMealDraft(): (fields: NewDraftFields) => MealDraft {
-  const { clock, generateId } = useServices();
-  const selectedDate = useSelectedDate();
+  const { generateId } = useServices();
+  const getEntryTime = useEntryTimeGetter();
   return ({ items, ...fields }) => ({
-    ...createEmptyDraft(generateId(), fields.eatenAt ?? createTimestampOnDate(selectedDate, clock.getNow())),
+    ...createEmptyDraft(generateId(), fields.eatenAt ?? getEntryTime()),
     hasChanges: true,
     ...fields,
     items: items.map((item) => createDraftItem(generateId(), item)),

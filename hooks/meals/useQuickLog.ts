@@ -5,11 +5,11 @@ import { deleteMeal, listMeals, saveMeal } from '../../db/repositories/meals';
 import { createEmptyMeal } from '../../domain/meals/draft';
 import { findJoinableMeal, mergeItem } from '../../domain/meals/history';
 import type { FoodPortion } from '../../domain/meals/meal';
-import { createTimestampOnDate } from '../../domain/timestamp';
+import { getCalendarDate, type Timestamp } from '../../domain/timestamp';
 import { useServices } from '../../providers/services';
 import { queryKeys } from '../query-keys';
 import { useDiaryAction, useDiaryQuery } from '../useDiary';
-import { useSelectedDate } from '../useSelectedDate';
+import { useEntryTimeGetter } from '../useSelectedDate';
 import { useUndoToast } from '../useUndoToast';
 import { useCreateMealDraft, useOpenMealReview } from './useMealDraft';
 import { useMealFeedback } from './useMealFeedback';
@@ -32,13 +32,14 @@ export function useFoodHistoryQuery(): UseQueryResult<FoodHistory> {
 /** Logs foods on the day in view without Meal Review, and offers Undo. */
 export function useQuickLog(): UseMutationResult<void, Error, QuickLogEntry> {
   const { database, clock, generateId } = useServices();
-  const date = useSelectedDate();
+  const getEntryTime = useEntryTimeGetter();
   const playMealFeedback = useMealFeedback();
   const showUndoToast = useUndoToast();
 
   return useDiaryAction(async ({ description, portions, isSeparateMeal }: QuickLogEntry) => {
     const now = clock.getNow();
-    const eatenAt = createTimestampOnDate(date, now);
+    const eatenAt = getEntryTime();
+    const date = getCalendarDate(eatenAt);
 
     const { meal, joinedMeal, reachedLevel } = await database.runTransaction(async (queries) => {
       const dayMeals = await listMeals(queries, { startDate: date, endDate: date });
@@ -65,13 +66,20 @@ export function useQuickLog(): UseMutationResult<void, Error, QuickLogEntry> {
   });
 }
 
+interface ReviewRequest {
+  portions: readonly FoodPortion[];
+  /** Defaults to the current time of day on the day in view. */
+  eatenAt?: Timestamp;
+}
+
 /** Opens Meal Review with a copy of an earlier meal's foods, to adjust them before logging. */
-export function useReviewPortions(): UseMutationResult<void, Error, readonly FoodPortion[]> {
+export function useReviewPortions(): UseMutationResult<void, Error, ReviewRequest> {
   const { database } = useServices();
   const createDraft = useCreateMealDraft();
   const openMealReview = useOpenMealReview();
-  return useDiaryAction(async (portions: readonly FoodPortion[]) => {
+  const getEntryTime = useEntryTimeGetter();
+  return useDiaryAction(async ({ portions, eatenAt = getEntryTime() }: ReviewRequest) => {
     const items = await database.runQuery((queries) => refreshPortions(queries, portions));
-    openMealReview(createDraft({ items, hasChanges: false }));
+    openMealReview(createDraft({ items, eatenAt, hasChanges: false }));
   });
 }
