@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Column, ListCard, Row, Section, spacing, Text } from '../../design-system';
 import { formatShortDate } from '../../domain/calendar';
-import { formatCount } from '../../domain/format';
 import { formatMeanSeverity } from '../../domain/patterns/finding-text';
 import { STOOL_BANDS, summarizePhases, type PhaseSummary } from '../../domain/patterns/phase-summary';
 import type { PatternReport } from '../../domain/patterns/report';
@@ -27,6 +26,9 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
 function PhaseSymptoms({ summary }: { summary: PhaseSummary }): ReactElement {
   const today = useToday();
   const { phase, loggedDayCount, symptomDayCount, symptomTypes } = summary;
+  const typeCounts = symptomTypes.map(
+    ({ type, dayCount }) => `${SYMPTOM_LABELS[type].toLowerCase()}:\u00A0${dayCount}`,
+  );
   return (
     <Column gap="sm" style={{ paddingVertical: spacing.md }}>
       <Row accessible gap="xs" justify="space-between" wrap>
@@ -42,9 +44,7 @@ function PhaseSymptoms({ summary }: { summary: PhaseSummary }): ReactElement {
       </Row>
       {symptomTypes.length > 0 && (
         <Text variant="caption" color="secondary">
-          {symptomTypes
-            .map(({ type, dayCount }) => `${SYMPTOM_LABELS[type]} ${formatCount(dayCount, 'day')}`)
-            .join(' · ')}
+          Days with {typeCounts.join(', ')}
         </Text>
       )}
     </Column>

@@ -14,17 +14,20 @@ import { EmptyCard } from './EmptyCard';
 
 const rowStyle = { paddingVertical: spacing.md };
 
-/** Returns no text for a day whose dose was not eaten. */
-function describeDose({ dose, result }: DayProgress): string[] {
-  if (!dose) return [];
-  const severity = result === 'pending' ? 'pending' : (dose.maxSeverity ?? 'none');
-  return [`${formatPortion(dose.eatenG)} (${severity})`];
+/** Formats as "125 g, 250 g · worst 1, 5". */
+function describeDoses(days: readonly DayProgress[]): string {
+  const eatenDays = days.flatMap(({ dose, result }) => (dose ? [{ ...dose, result }] : []));
+  if (eatenDays.length === 0) return 'No dose logged';
+  const weights = eatenDays.map(({ eatenG }) => formatPortion(eatenG));
+  const severities = eatenDays.map(({ maxSeverity, result }) =>
+    result === 'pending' ? 'pending' : (maxSeverity ?? 'none'),
+  );
+  return `${weights.join(', ')} · worst ${severities.join(', ')}`;
 }
 
 function ChallengeRow({ challenge }: { challenge: ChallengeProgress }): ReactElement {
   const today = useToday();
   const { startedAt, days, notes } = challenge;
-  const doses = days.flatMap(describeDose).join(', ') || 'no dose logged';
   return (
     <Column accessible gap="xxs" style={rowStyle}>
       <Row gap="sm">
@@ -33,10 +36,12 @@ function ChallengeRow({ challenge }: { challenge: ChallengeProgress }): ReactEle
         </Text>
         <Badge {...getChallengeBadge(challenge)} />
       </Row>
-      <Text variant="caption">{formatToleratedDose(challenge)}</Text>
+      <Text variant="caption">
+        {formatToleratedDose(challenge)}
+        {startedAt && ` · ${formatShortDate(startedAt, today)}`}
+      </Text>
       <Text variant="caption" color="secondary">
-        {startedAt && `${formatShortDate(startedAt, today)}: `}
-        {doses}
+        {describeDoses(days)}
         {notes && `\n${notes}`}
       </Text>
     </Column>
@@ -54,7 +59,7 @@ function ChallengeResults({ challenges }: { challenges: readonly ChallengeProgre
         ))}
       </ListCard>
       <Text variant="caption" color="secondary">
-        Each dose is followed by the worst severity logged within 24 hours.
+        Doses as eaten, then the worst severity logged within 24 hours of each.
       </Text>
     </>
   );

@@ -30,10 +30,10 @@ export function HealthConnectStep({ onDone }: HealthConnectStepProps): ReactElem
     >
       <Column gap="xs" style={{ paddingTop: spacing.xxxl, paddingBottom: spacing.sm }}>
         <Text role="heading" variant="title">
-          Food is not the only factor
+          The wider picture
         </Text>
         <Text variant="large" color="secondary">
-          Sixleaf can show these from {healthSource.name} beside your symptoms.
+          Sixleaf can show these from {healthSource.name} beside your symptoms, on this phone only.
         </Text>
       </Column>
       <ListCard>
@@ -48,7 +48,7 @@ export function HealthConnectStep({ onDone }: HealthConnectStepProps): ReactElem
       </ListCard>
       <Callout
         icon="lock-outline"
-        title="Optional, and kept on this phone"
+        title="Optional and private"
         message="Health data is only read. It is never sent, backed up or exported. You can change this in Settings."
       />
     </Screen>

@@ -84,12 +84,14 @@ export function PatternChart({ report, subgroup }: PatternChartProps): ReactElem
   return (
     <Card gap="sm">
       <View testID="pattern-chart" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <View
-          style={[
-            styles.selection,
-            { backgroundColor: colors.track, left: selectedIndex * dayWidth, width: dayWidth },
-          ]}
-        />
+        {selectedDay?.date === selectedDate && (
+          <View
+            style={[
+              styles.selection,
+              { backgroundColor: colors.track, left: selectedIndex * dayWidth, width: dayWidth },
+            ]}
+          />
+        )}
         <Lanes report={report} subgroup={subgroup} enabledOverlays={enabledOverlays} width={width} />
         {/* `locationX` is relative to the touched view, so one empty view takes every touch. */}
         <View

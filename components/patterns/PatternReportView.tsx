@@ -32,7 +32,7 @@ export function PatternReportView({ report }: { report: PatternReport }): ReactE
       {significantFindings.map(renderCard)}
       {significantFindings.length === 0 && inconclusiveFindings.length > 0 && (
         <Callout
-          title={`Nothing stands out in these ${report.days.length} days`}
+          title={`Nothing stands out in ${report.days.length} days`}
           message="That does not rule a link out. More days, or a challenge, can show more."
         />
       )}

@@ -31,12 +31,10 @@ test('a night with a clock change counts elapsed hours', () => {
 });
 
 test('repeating and reordering intervals does not change sleep', () => {
-  const interval = fc
-    .tuple(fc.nat(100), fc.nat(10))
-    .map(([startHour, hours]) => ({
-      startMs: startHour * 3_600_000,
-      endMs: (startHour + hours) * 3_600_000,
-    }));
+  const interval = fc.tuple(fc.nat(100), fc.nat(10)).map(([startHour, hours]) => ({
+    startMs: startHour * 3_600_000,
+    endMs: (startHour + hours) * 3_600_000,
+  }));
   fc.assert(
     fc.property(fc.array(interval), (intervals) => {
       expect(calculateSleepHours([...intervals.toReversed(), ...intervals])).toEqual(

@@ -1,4 +1,5 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { calculateMean } from '../averages';
 import { toCalendarDate, type CalendarDate } from '../calendar';
 import { sumNumbers } from '../numbers';
 import type { DailyValue } from './health-day';
@@ -68,5 +69,5 @@ export function calculateExerciseMinutes(sessions: readonly TimeInterval[]): Dai
 }
 
 export function calculateDailyMeans(samples: readonly DailyValue[]): DailyValue[] {
-  return aggregateByDate(samples, (values) => sumNumbers(values) / values.length);
+  return aggregateByDate(samples, calculateMean);
 }

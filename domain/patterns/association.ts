@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { calculateMean } from '../averages';
 import type { CalendarDate } from '../calendar';
-import { calculateMean } from './averages';
 import { estimateAutocorrelation, whitenSeries } from './autocorrelation';
 import { listWeeklyRhythms, selectConfounder } from './confounders';
 import { runPermutationTest } from './permutation-test';

@@ -1,9 +1,9 @@
+import { calculateMean } from '../averages';
 import { formatAmount, formatCount } from '../format';
 import { HEALTH_FIELDS, HEALTH_TYPE_LABELS, type HealthDay } from '../health/health-day';
 import { roundTo } from '../numbers';
 import { SUBGROUP_LABELS, type Subgroup } from '../subgroups';
 import { MAX_SEVERITY } from '../symptoms/symptom';
-import { calculateMean } from './averages';
 import { isComparable, type ReportDay } from './report-days';
 import { formatMeanSeverity } from './finding-text';
 import { classifyLoad } from './findings';

@@ -1,6 +1,6 @@
+import { calculateMean } from '../averages';
 import type { CalendarDate } from '../calendar';
 import { testAssociations, type AssociationOptions, type SeverityDay } from './association';
-import { calculateMean } from './averages';
 
 export const MIN_GROUP_DAY_COUNT = 3;
 /** Below the 5% target, which leaves room for diaries that fit the test's assumptions less well. */

@@ -113,7 +113,7 @@ const UNCOMPARED_TEMPLATES: [UncomparedSubgroup['reason'], (names: string) => st
     (names) => `Nearly every day was above budget for ${names}, so there is nothing to compare.`,
   ],
   ['mostlyWithin', (names) => `Fewer than ${MIN_GROUP_DAY_COUNT} days were above budget for ${names}.`],
-  ['tooFewDays', (names) => `Too few days have every item counted to compare ${names}.`],
+  ['tooFewDays', (names) => `Too few days have fully counted meals to compare ${names}.`],
 ];
 
 /** Returns one sentence for each reason that applies. */

@@ -1,6 +1,6 @@
+import { calculateMean } from '../averages';
 import type { Phase } from '../protocol/phase';
 import { getMaxSeverity, SYMPTOM_TYPES, type Symptom, type SymptomType } from '../symptoms/symptom';
-import { calculateMean } from './averages';
 import { hasEntries, type ReportDay } from './report-days';
 import { groupDaysByPhase, type PatternReport } from './report';
 

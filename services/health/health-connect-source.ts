@@ -1,5 +1,5 @@
 import type * as HealthConnect from 'react-native-health-connect';
-import { subDays } from 'date-fns';
+import { addDays, max, subDays } from 'date-fns';
 import { z } from 'zod';
 import { toCalendarDate, type DateRange } from '../../domain/calendar';
 import { listFlowDays } from '../../domain/health/cycle';
@@ -37,6 +37,7 @@ const SDK_AVAILABLE = 3;
 const AWAKE_STAGES = [1, 3, 7];
 /** Without the history permission, reading more than 30 days before the first grant is an error. */
 const DEFAULT_HISTORY_DAYS = 30;
+const RETRY_STEP_DAYS = 14;
 
 /** The library types `MenstruationPeriod` with one `time`, while its native code returns an interval. */
 const periodRecordSchema = z.object({ startTime: z.string(), endTime: z.string() });
@@ -77,19 +78,22 @@ export function createHealthConnectSource(healthConnect: HealthConnectClient): H
     return records;
   }
 
-  /** The library never reports the history permission as granted, so the whole range is attempted first. */
+  /** The library never reports the history permission as granted, so a refused range is shortened and retried. */
   async function readRecords<Type extends HealthConnect.RecordType>(
     recordType: Type,
     range: DateRange,
   ): Promise<HealthConnect.RecordResult<Type>[]> {
     const { startDate, endDate } = getQueryInterval(range);
-    try {
-      return await readAllPages(recordType, startDate, endDate);
-    } catch (error) {
-      const limitedStartDate = subDays(endDate, DEFAULT_HISTORY_DAYS);
-      if (startDate >= limitedStartDate) throw error;
-      return readAllPages(recordType, limitedStartDate, endDate);
+    const latestStartDate = subDays(endDate, DEFAULT_HISTORY_DAYS);
+    for (
+      let attemptDate = startDate;
+      attemptDate < latestStartDate;
+      attemptDate = addDays(attemptDate, RETRY_STEP_DAYS)
+    ) {
+      const records = await readAllPages(recordType, attemptDate, endDate).catch(() => null);
+      if (records) return records;
     }
+    return readAllPages(recordType, max([startDate, latestStartDate]), endDate);
   }
 
   const readers: Record<HealthType, (range: DateRange) => Promise<DailyValue[]>> = {

@@ -6,6 +6,7 @@ test('patterns and a finding', async ({ preview, page }) => {
   await preview.getControl('Fructans').waitFor();
   await preview.captureScreen('patterns');
   await preview.pressControl('90 days');
+  await page.getByText('Elimination', { exact: true }).waitFor();
   await preview.captureScreen('patterns-90-days');
   await preview.pressControl('Sleep');
   await preview.pressControl('HRV');
@@ -21,10 +22,11 @@ test('patterns and a finding', async ({ preview, page }) => {
   await preview.captureScreen('finding-foods');
 });
 
-test('appointment summary', async ({ preview }) => {
+test('appointment summary', async ({ preview, page }) => {
   await preview.openDemoDiary();
   await preview.pressControl('Patterns');
   await preview.pressControl('Appointment summary');
+  await page.getByText('Symptoms by phase').waitFor();
   await preview.captureScreen('appointment');
   await preview.scrollToText('Stool forms logged');
   await preview.captureScreen('appointment-challenges');
@@ -36,6 +38,7 @@ test('patterns in a short diary', async ({ preview }) => {
   await preview.openDemoDiary({ dayCount: 12 });
   await preview.pressControl('Patterns');
   await preview.pressControl('14 days');
+  await preview.getControl('Sleep').waitFor();
   await preview.captureScreen('patterns-14-days');
   await preview.scrollToText('Not compared');
   await preview.captureScreen('patterns-not-compared');
@@ -60,5 +63,6 @@ test('patterns and Health in an empty diary', async ({ preview }) => {
   await preview.captureScreen('health-off');
   await preview.setConditions({ isPermissionDenied: true });
   await preview.pressControl('Connect Health');
+  await preview.getControl('Allow access').waitFor();
   await preview.captureScreen('health-denied');
 });
