@@ -55,10 +55,17 @@ function isListIncomplete({ nutrientsG }: Product, totals: IngredientTotals): bo
   return totals.weightG < MIN_LISTED_WEIGHT_G || hasUnexplainedCarbohydrate;
 }
 
-/** Fructans and GOS share one cut-off, which `ratePortion` reports under only one of them. */
-function isAtCutoff(subgroup: Subgroup, exceededSubgroups: readonly Subgroup[]): boolean {
+/** Fructans and GOS share one cut-off. The smaller of the two counts only if it is a real part of their sum. */
+function isAtCutoff(
+  subgroup: Subgroup,
+  amountsG: SubgroupTotals,
+  exceededSubgroups: readonly Subgroup[],
+): boolean {
   const sharingSubgroups = OLIGOSACCHARIDES.includes(subgroup) ? OLIGOSACCHARIDES : [subgroup];
-  return exceededSubgroups.some((exceededSubgroup) => sharingSubgroups.includes(exceededSubgroup));
+  return exceededSubgroups.some(
+    (exceededSubgroup) =>
+      sharingSubgroups.includes(exceededSubgroup) && amountsG[subgroup] >= amountsG[exceededSubgroup] / 3,
+  );
 }
 
 function describeUnknownIngredients({ unknownTexts }: IngredientTotals): string {
@@ -101,7 +108,7 @@ export function estimateFromIngredients(
     const amountG = amountsG[subgroup];
     if (unknownWeightG > 0) {
       // A partial sum is a lower bound, which is worth reporting once it reaches the cut-off.
-      return isAtCutoff(subgroup, exceededSubgroups) && amountG > 0 && unknownWeightG <= MAX_UNKNOWN_WEIGHT_G
+      return isAtCutoff(subgroup, amountsG, exceededSubgroups) && unknownWeightG <= MAX_UNKNOWN_WEIGHT_G
         ? { amountG, basis: 'estimated', source: `At least this much. ${describeUnknownIngredients(totals)}` }
         : createUnknownAmount(describeUnknownIngredients(totals));
     }

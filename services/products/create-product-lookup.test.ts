@@ -91,10 +91,13 @@ describe('Open Food Facts', () => {
     expect(fetch).not.toHaveBeenCalled();
   });
 
-  test.each([403, 429, 500, 503])('rejects status %i as a connection failure', async (status) => {
-    const { lookup } = createLookup([{ status, body: '<html>Unavailable</html>' }]);
-    expect(isConnectionFailure(await lookup.lookUpProduct(SCAN).catch((error) => error))).toBe(true);
-  });
+  test.each([200, 403, 429, 500, 503])(
+    'rejects an HTML page with status %i as a connection failure',
+    async (status) => {
+      const { lookup } = createLookup([{ status, body: '<html>Unavailable</html>' }]);
+      expect(isConnectionFailure(await lookup.lookUpProduct(SCAN).catch((error) => error))).toBe(true);
+    },
+  );
 
   test('times out after 8 seconds', async () => {
     jest.useFakeTimers();
