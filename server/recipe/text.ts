@@ -2,7 +2,7 @@ import { decodeHTML } from 'entities';
 
 const BREAK_TAG_PATTERN = /<(?:br|\/li|\/p)\b[^<>]*>/gi;
 const TAG_PATTERN = /<\/?[a-z][^<>]*>/gi;
-const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 
 /** Converts markup to one line of plain text. Sites often escape their entities twice. */
 export function cleanText(markup: string): string {
