@@ -124,12 +124,10 @@ function combineCompositions(
 
 /** Returns what 100 g of the named ingredient contains, or null when it is not recognised. */
 export function findComposition(index: FoodIndex, name: string): IngredientComposition | null {
-  const composition = findSingleComposition(index, name);
-  if (composition || !CONJUNCTION_PATTERN.test(name)) return composition;
-
-  const parts = name
-    .split(CONJUNCTION_PATTERN)
-    .filter((part) => !isDescriptorName(part))
-    .map((part) => findSingleComposition(index, part));
-  return parts.length > 0 && parts.every((part) => part !== null) ? parts.reduce(combineCompositions) : null;
+  // The parts come first, because "almonds and sunflower oil" as a whole matches an oil.
+  const partNames = name.split(CONJUNCTION_PATTERN).filter((partName) => !isDescriptorName(partName));
+  const parts =
+    partNames.length > 1 ? partNames.map((partName) => findSingleComposition(index, partName)) : [];
+  if (parts.length > 0 && parts.every((part) => part !== null)) return parts.reduce(combineCompositions);
+  return findSingleComposition(index, name);
 }
