@@ -26,6 +26,8 @@ export const NEUTRAL_WORDS = `
 export const NEUTRAL_PHRASES = [
   'bite size',
   'bite sized',
+  'medium to large',
+  'small to medium',
   'to taste',
   'to serve',
   'to garnish',

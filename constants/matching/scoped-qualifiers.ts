@@ -104,7 +104,9 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
     scope: PASTA,
     words: 'pasta noodle dried dry italian elbow wide broad flat long short durum shell tube sheet shape',
   },
-  { scope: 'Rice and grains; oats', words: 'dry dried instant quick cooking rolled old fashioned yellow' },
+  { scope: 'Rice and grains; oats', words: 'dry dried instant quick cooking rolled old fashioned' },
+  { scope: 'polenta-cooked', words: 'yellow white' },
+  { scope: 'milk-whole; milk-semi-skimmed; milk-skimmed; milk-lactose-free', words: 'hot' },
   {
     scope: 'Flour; Baking',
     words:

@@ -41,8 +41,8 @@ export const FILLER_WORDS = `some about around approximately roughly of the a an
   maybe probably only too also all really very nice lovely delicious tasty quick simple usual another more other few bit
   myself me us each both together up down out off again either any breakfast brunch lunch dinner supper snack meal dessert
   morning afternoon evening night day time lunchtime dinnertime midday noon mid late hour pm oclock side left leftover
-  nothing else what you do kind sort type home now no sorry wait mean course lot lots plenty
-  hungry starving peckish thirsty tired busy back quite pretty still even much anything everything something today`;
+  nothing else what you do kind sort type home now no sorry wait mean course lot lots plenty way go
+  hungry starving peckish thirsty tired busy back quite pretty still even much anything everything something`;
 
 /** The last word of a dish whose name can list its fillings: "ham and cheese sandwich". */
 export const DISH_WORDS = `sandwich sub wrap roll baguette panini toastie bagel biscuit muffin croissant mcmuffin burrito

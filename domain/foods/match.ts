@@ -20,7 +20,9 @@ function listNames(index: FoodIndex, terms: readonly string[]): IndexedName[] {
 
 /** Returns the foods that have exactly these terms, in this order, as their name or an alias. */
 export function listFoodsByTerms(index: FoodIndex, terms: readonly string[]): Food[] {
-  return listNames(index, terms).map(({ entry }) => entry.food);
+  return listNames(index, terms)
+    .filter((name) => name.terms.length === terms.length)
+    .map(({ entry }) => entry.food);
 }
 
 function namesOtherFood(index: FoodIndex, term: string, food: Food): boolean {

@@ -39,6 +39,8 @@ export function removeNeutralPhrases(terms: readonly string[]): string[] {
   return keptTerms.filter((term, position) => {
     if (!CONJUNCTIONS.has(term)) return true;
     const nextTerm = keptTerms[position + 1];
+    // "Half" is neutral, but "half and half" is a cream.
+    if (nextTerm === 'half') return true;
     return (
       nextTerm !== undefined && !(isNeutralTerm(keptTerms[position - 1] ?? '') && isNeutralTerm(nextTerm))
     );

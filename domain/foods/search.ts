@@ -54,7 +54,9 @@ function findTypoCosts(index: FoodIndex, word: string): WordCosts {
   const similarWords =
     closeWords.size === 0 && word.length >= 6 ? findSimilarWords(index, word, 2) : closeWords;
   for (const [similarWord, distance] of similarWords) {
-    const editCount = distance + (similarWord.charAt(0) === word.charAt(0) ? 0 : 0.5);
+    // People seldom mistype the first letter.
+    const editCount = distance + (similarWord.charAt(0) === word.charAt(0) ? 0 : 1);
+    if (editCount > 2) continue;
     const rarityCost = COMMON_TERMS.has(similarWord) ? 0 : COSTS.uncommonPrefix;
     costs.set(similarWord, editCount * COSTS.perEdit + rarityCost);
   }
@@ -87,26 +89,20 @@ function collectHits(index: FoodIndex, wordCosts: WordCosts): WordHits {
 
 /** Returns Infinity if the name's food lacks one of the query words. */
 function calculateNameCost(name: IndexedName, queryHits: readonly WordHits[]): number {
-  let cost =
-    (name.isAlias ? COSTS.alias : 0) + (name.entry.food.source === 'builtin' ? COSTS.builtinFood : 0);
-  let matchedCount = 0;
-  let isHeadMatched = false;
-  for (const { wordCosts, costByName, costByFood } of queryHits) {
-    const wordCost = costByName.get(name);
-    cost += wordCost ?? (costByFood.get(name.entry) ?? Infinity) + COSTS.wordFromOtherName;
-    if (wordCost !== undefined) matchedCount += 1;
-    const headPosition = name.mainTermCount - 1;
-    isHeadMatched ||=
-      wordCosts.has(name.terms[headPosition] ?? '') || wordCosts.has(name.words[headPosition] ?? '');
+  let cost = name.isAlias ? COSTS.alias : 0;
+  if (name.entry.food.source === 'builtin') cost += COSTS.builtinFood;
+  for (const { costByName, costByFood } of queryHits) {
+    cost += costByName.get(name) ?? (costByFood.get(name.entry) ?? Infinity) + COSTS.wordFromOtherName;
   }
-  const unmatchedMainCount = Math.max(name.mainTermCount - matchedCount, 0);
-  const unmatchedQualifierCount = Math.max(name.terms.length - matchedCount - unmatchedMainCount, 0);
-  return (
-    cost +
-    unmatchedMainCount * COSTS.unmatchedMainTerm +
-    unmatchedQualifierCount * COSTS.unmatchedQualifier +
-    (isHeadMatched ? 0 : COSTS.unmatchedHead)
-  );
+  if (cost === Infinity) return cost;
+
+  name.terms.forEach((term, position) => {
+    const word = name.words[position] ?? term;
+    if (queryHits.some(({ wordCosts }) => wordCosts.has(term) || wordCosts.has(word))) return;
+    cost += position < name.mainTermCount ? COSTS.unmatchedMainTerm : COSTS.unmatchedQualifier;
+    if (position === name.mainTermCount - 1) cost += COSTS.unmatchedHead;
+  });
+  return cost;
 }
 
 /** Ranks the foods whose names contain every query word. */
@@ -143,11 +139,11 @@ function rankFoodsWithTypos(index: FoodIndex, words: readonly string[]): Food[] 
 
 function findRankedFoods(index: FoodIndex, words: readonly string[]): Food[] {
   if (words.length > MAX_QUERY_WORD_COUNT) return [];
-  const foods = rankFoodsByWords(index, words);
-  if (foods.length > 0 || words.length < 2) return foods;
   // "Straw ber" is the start of one word.
-  const joinedFoods = rankFoods(index, [findPrefixCosts(index, words.join(''))]);
-  return joinedFoods.length > 0 ? joinedFoods : rankFoodsWithTypos(index, removeFillerWords(words));
+  const isSplitWord = words.length === 2 && words.every(({ length }) => length >= 3);
+  const joinedFoods = isSplitWord ? rankFoods(index, [findPrefixCosts(index, words.join(''))]) : [];
+  const foods = [...joinedFoods, ...rankFoodsByWords(index, words)];
+  return foods.length > 0 || words.length < 2 ? foods : rankFoodsWithTypos(index, removeFillerWords(words));
 }
 
 /** Returns up to 50 foods for a complete or partly typed query, best first. */

@@ -184,7 +184,8 @@ export function readAmount(tokens: readonly Token[], start: number): Parsed<Amou
   const afterSize = skipLength(tokens, skipWords(tokens, sizePosition + (size ? 1 : 0), UNIT_ADJECTIVES));
   const packageSize = count && readPackageSize(tokens, afterSize);
   const unit = readUnit(tokens, packageSize?.end ?? afterSize);
-  if (!count && !unit) return null;
+  // A length alone, as in "2 cm ginger", gives no weight.
+  if (!count && !unit) return position > countStart ? { value: NO_AMOUNT, end: position } : null;
   position = skipConversions(
     tokens,
     unit?.end ?? packageSize?.end ?? skipWords(tokens, position, TIMES_WORDS),

@@ -89,12 +89,15 @@ function splitSegments(tokens: readonly Token[]): Token[][] {
   return [name, ...notes.filter(({ length }) => length > 0)];
 }
 
-function findMeasurement(tokens: readonly Token[]): Measurement | null {
-  for (let position = 0; position < tokens.length; position += 1) {
-    const measurement = readMeasurement(tokens, position);
-    if (measurement) return measurement.value;
+/** Finds the amount of a line that starts with its name: "Onions, 2" or "cilantro (about 1/2 cup)". */
+function findAmountInNotes(notes: readonly Token[][]): Amount {
+  for (const note of notes) {
+    const amount = readAmount(note, 0);
+    if (amount?.end === note.length) return amount.value;
   }
-  return null;
+  const tokens = notes.flat();
+  const measurement = tokens.map((_, position) => readMeasurement(tokens, position)).find(Boolean);
+  return { ...NO_AMOUNT, ...measurement?.value };
 }
 
 /** Finds a note that is only a mass, such as "about 1 pound" or "6 ounces each". */
@@ -159,7 +162,7 @@ export function parseIngredientLine(line: string): IngredientLine {
   const [nameSegment = [], ...notes] = splitSegments(tokens.slice(restStart));
   const name = nameSegment.slice(skipWords(nameSegment, 0, ['of', 'each', ...NOTE_MARKS]));
 
-  const amount = firstAmount?.value ?? { ...NO_AMOUNT, ...findMeasurement(notes.flat()) };
+  const amount = firstAmount?.value ?? findAmountInNotes(notes);
   const exactAmount = total ? { ...total.value, isPerPiece: false } : findStatedMass(notes);
   const parsedLine = { ...amount, name: joinTokens(name), notes: notes.map(joinTokens), exactAmount };
   if (name.length === 0 && firstAmount && amount.unit !== null && !isMeasurementUnit(amount.unit)) {

@@ -90,10 +90,14 @@ function readBoundary(tokens: readonly Token[], start: number): Parsed<Boundary>
 /** Returns the end of a name of several words that must not be split: "fish and chips", "milk, whole". */
 function findCompoundNameEnd(index: FoodIndex, tokens: readonly Token[], start: number): number | undefined {
   return readLongest(tokens, start, (run) => {
-    const terms = run.filter(isWordToken).map(({ term }) => term);
-    if (terms.length < 2) return false;
-    const foods = listFoodsByTerms(index, terms);
-    if (terms.length === run.length) return foods.length > 0 || FIXED_NAME_TEXTS.has(joinWords(run));
+    const words = run.filter(isWordToken);
+    if (words.length < 2) return false;
+    // A token such as "half-and-half" holds several terms.
+    const foods = listFoodsByTerms(
+      index,
+      words.flatMap(({ term }) => term.split(/[ -]/)),
+    );
+    if (words.length === run.length) return foods.length > 0 || FIXED_NAME_TEXTS.has(joinWords(run));
     // Punctuation belongs to a name only if the food's own name has it: "chicken, soup" is two foods.
     return foods.some(({ name }) => joinWords(splitTokens(name)) === joinWords(run));
   })?.end;
@@ -164,8 +168,11 @@ export function splitPhrases(index: FoodIndex, text: string): Phrase[] {
     position += run.length;
 
     if (boundary || (amount && hasName)) {
+      // The remark "while watching a film" goes on past its article.
+      const isRemark =
+        phrase.boundary === 'context' && getWord(tokens, position - run.length - 1).endsWith('ing');
       phrase = {
-        boundary: boundary?.value ?? 'none',
+        boundary: boundary?.value ?? (isRemark ? 'context' : 'none'),
         boundaryTokens: boundary ? run : [],
         amount: amount?.value ?? null,
         nameTokens: [],

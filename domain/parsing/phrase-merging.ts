@@ -19,16 +19,23 @@ export function getLastTerm({ nameTokens }: Phrase): string {
   return nameTokens[nameTokens.length - 1]?.term ?? '';
 }
 
-/** Removes phrases with no content. A comma or "and" after one takes over its boundary. */
+/** Returns true if `phrase` takes over the boundary of the empty phrase before it: "for lunch, rice". */
+function inheritsBoundary({ boundary, amount }: Phrase, skippedBoundary: Phrase['boundary']): boolean {
+  if (boundary !== 'comma' && boundary !== 'and') return false;
+  // "No, three eggs" is a correction.
+  return (
+    skippedBoundary === 'sentence' ||
+    skippedBoundary === 'composition' ||
+    (skippedBoundary === 'no' && amount !== null)
+  );
+}
+
 function removeEmptyPhrases(phrases: readonly Phrase[]): Phrase[] {
   const keptPhrases: Phrase[] = [];
   let skippedBoundary: Phrase['boundary'] | null = null;
   for (const phrase of phrases) {
-    const isListBoundary = phrase.boundary === 'comma' || phrase.boundary === 'and';
     const boundary: Phrase['boundary'] =
-      isListBoundary && (skippedBoundary === 'sentence' || skippedBoundary === 'composition')
-        ? skippedBoundary
-        : phrase.boundary;
+      skippedBoundary && inheritsBoundary(phrase, skippedBoundary) ? skippedBoundary : phrase.boundary;
     const isEmpty = phrase.nameTokens.length === 0 && !phrase.amount;
     if (!isEmpty) keptPhrases.push({ ...phrase, boundary });
     skippedBoundary = isEmpty ? boundary : null;

@@ -13,7 +13,7 @@ export interface RecipePortion {
   servingsEaten: number;
 }
 
-const HEADING_PATTERN = /^(for (the|a)\b|to (serve|garnish|finish|decorate|assemble)$|#)|:$/i;
+const HEADING_PATTERN = /^(for (the|a)\b|to [a-z]|#)|:$/i;
 const SECTION_NAMES =
   createTermSet(`ingredients sauce dressing salad filling topping garnish marinade glaze frosting icing
   base crust dough batter cake soup assembly equipment`);
@@ -21,13 +21,21 @@ const SECTION_NAMES =
 /** Returns true for a line with no words, or a section heading such as "For the sauce:" or "Dressing". */
 function isHeading(text: string): boolean {
   if (!/\p{L}/u.test(text)) return true;
-  if (/^\d|:\s?\S/.test(text)) return false;
+  if (/^\d|:\s?\S|^to [^\d]*\d/i.test(text)) return false;
   return HEADING_PATTERN.test(text) || SECTION_NAMES.has(splitTerms(text).join(' '));
 }
 
 /** Removes the heading from "For the glaze: 2 tbsp honey" or "Optional: chives". */
 function removeInlineHeading(text: string): string {
   return text.replace(/^(for |to |optional|garnish|topping)[^:]{0,40}:/i, '');
+}
+
+/** Splits "1 onion and 2 garlic cloves" at each amount that follows the name of a food. */
+function splitAtAmounts(index: FoodIndex, text: string): string[] {
+  const parts = text.split(/ (?:and|&|\+) (?=[\d¼-¾⅓⅔])/);
+  const isFood = (part: string): boolean =>
+    !/[,(]/.test(part) && matchFood(index, parseIngredientLine(part).name) !== null;
+  return parts.slice(0, -1).every(isFood) ? parts : [text];
 }
 
 /** Splits "salt and pepper" or "blueberries, raspberries and grapes" into one line for each food. */
@@ -64,8 +72,9 @@ export function convertRecipeToItems(
   return ingredients
     .map((text) => text.trim())
     .filter((text) => !isHeading(text))
+    .flatMap((text) => splitAtAmounts(index, removeInlineHeading(text)))
     .flatMap((text) =>
-      splitFoodList(index, removeInlineHeading(text)).map((line) => {
+      splitFoodList(index, text).map((line) => {
         const match = matchIngredient(index, line);
         const { weightG, isGuessed } = weighIngredient(match?.food ?? null, line, servings);
         const eatenG = weightG * eatenShare;

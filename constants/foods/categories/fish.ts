@@ -125,6 +125,7 @@ export const FISH: FoodCategory = {
         'oysters',
         'squid',
         'octopus',
+        'calamari',
       ],
       servingG: 100,
       measuresG: { piece: 15, cup: 150 },

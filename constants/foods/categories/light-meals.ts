@@ -38,7 +38,6 @@ export const LIGHT_MEALS: FoodCategory = {
         'hotcakes',
         'buttermilk pancakes',
         'yorkshire pudding',
-        'eggo',
         'blueberry pancakes',
       ],
       servingG: 150,

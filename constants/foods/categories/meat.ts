@@ -132,6 +132,7 @@ export const MEAT: FoodCategory = {
         'bison',
         'silverside',
         'topside',
+        'hanger steak',
       ],
       servingG: 150,
       measuresG: { piece: 200, slice: 30, cup: 140 },

@@ -137,6 +137,7 @@ export const SPICES: FoodCategory = {
         'juniper berries',
         'aniseed',
         'anise seed',
+        'apple pie spice',
       ],
       servingG: 1,
       measuresG: { teaspoon: 2.2, piece: 0.3 },
