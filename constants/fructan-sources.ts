@@ -1,12 +1,41 @@
 /**
- * The built-in foods whose fructans come from one source. A dish that mixes sources is left out, and so are
- * rye and barley, because a wheat result says nothing about them.
+ * The built-in foods whose fructans come from wheat, garlic or onion alone. A dish that mixes sources is left
+ * out, and so are rye and barley, because a wheat result says nothing about them.
  */
 export const FOOD_IDS_BY_FRUCTAN_SOURCE = {
-  wheat: ['bread-white', 'pasta-wheat-cooked'],
-  garlic: ['garlic'],
-  onion: ['onion'],
+  wheat: [
+    'bagel',
+    'biscuits',
+    'bran-flakes',
+    'bread-roll',
+    'bread-sourdough',
+    'bread-white',
+    'bread-wholemeal',
+    'breadcrumbs',
+    'bulgur-cooked',
+    'cake',
+    'cookies',
+    'couscous-cooked',
+    'crackers',
+    'croissant',
+    'doughnut',
+    'english-muffin',
+    'flour-wheat',
+    'flour-wholemeal',
+    'gnocchi',
+    'muffin',
+    'naan',
+    'noodles-wheat-cooked',
+    'pasta-wheat-cooked',
+    'pasta-wholemeal-cooked',
+    'pastry',
+    'pitta',
+    'pretzels',
+    'scone',
+    'tortilla-wheat',
+    'wheat-bran',
+    'wheat-cereal',
+  ],
+  garlic: ['garlic', 'garlic-powder'],
+  onion: ['onion', 'onion-powder', 'shallot', 'spring-onion'],
 };
-
-/** The categories whose remaining foods have the source `other`. */
-export const PRODUCE_CATEGORIES = ['Fruit', 'Vegetables'];

@@ -7,6 +7,7 @@ import {
   Column,
   DividedList,
   ListRow,
+  Row,
   sizes,
   spacing,
   Text,
@@ -15,6 +16,7 @@ import {
 } from '../../design-system';
 import { describeConfounders, describeDay } from '../../domain/protocol/descriptions';
 import { formatDose } from '../../domain/protocol/labels';
+import { getActiveChallengeStep } from '../../domain/protocol/next-step';
 import {
   findNextDay,
   getResultTime,
@@ -40,7 +42,8 @@ function ChallengeDayRow({
   const router = useRouter();
   const today = useToday();
   const { dose, dayNumber, result } = day;
-  const isNext = findNextDay(challenge)?.id === day.id;
+  const isNext =
+    findNextDay(challenge)?.id === day.id && getActiveChallengeStep(challenge, today).kind === 'logDose';
   const confounderText = describeConfounders(challenge, day);
   const hasNoEntry = dose?.maxSeverity === null;
 
@@ -68,18 +71,23 @@ function ChallengeDayRow({
         }
       />
       {(confounderText !== null || hasNoEntry) && (
-        <Column gap="sm" align="flex-start" style={styles.details}>
+        <Column gap="sm" style={styles.details}>
           {confounderText && (
             <Text variant="caption" color="secondary">
               {confounderText}
             </Text>
           )}
           {hasNoEntry && (
-            <TextButton
-              label="Add a symptom"
-              aria-label={`Add a symptom to day ${dayNumber}`}
-              onPress={() => addSymptom(dose)}
-            />
+            <Row wrap style={styles.noEntry}>
+              <Text variant="caption" color="secondary">
+                {result === 'pending' ? 'No symptoms logged yet.' : 'No symptoms logged.'}
+              </Text>
+              <TextButton
+                label="Add one"
+                aria-label={`Add one symptom to day ${dayNumber}`}
+                onPress={() => addSymptom(dose)}
+              />
+            </Row>
           )}
         </Column>
       )}
@@ -98,5 +106,6 @@ export function ChallengeDays({ challenge }: { challenge: ChallengeProgress }): 
 }
 
 const styles = StyleSheet.create({
-  details: { paddingLeft: sizes.tile + spacing.md, paddingBottom: spacing.md },
+  details: { marginTop: -spacing.xs, paddingLeft: sizes.tile + spacing.md, paddingBottom: spacing.md },
+  noEntry: { columnGap: spacing.sm },
 });

@@ -97,7 +97,7 @@ function WeekFigure({ label, week }: { label: string; week: WeekSeverity | null 
 function WeekComparisonCard({ firstWeek, recentWeek, trend }: WeekComparison): ReactElement {
   return (
     <Card>
-      <SectionHeader title="Worst symptom each day, average of 0–10" />
+      <SectionHeader title="Average of each day’s worst symptom, 0–10" />
       <Row gap="xl" align="flex-start">
         <WeekFigure label="First week" week={firstWeek} />
         <WeekFigure label="Latest week" week={recentWeek} />
@@ -116,14 +116,11 @@ export function EliminationCards({
   step: EliminationStep;
   startedAt: CalendarDate;
 }): ReactElement {
+  const comparisonQuery = useWeekComparisonQuery(startedAt);
   return (
-    <QueryView query={useWeekComparisonQuery(startedAt)}>
-      {(comparison) => (
-        <>
-          <EliminationStepCard step={step} trend={comparison.trend} />
-          <WeekComparisonCard {...comparison} />
-        </>
-      )}
-    </QueryView>
+    <>
+      <EliminationStepCard step={step} trend={comparisonQuery.data?.trend ?? 'unknown'} />
+      <QueryView query={comparisonQuery}>{(comparison) => <WeekComparisonCard {...comparison} />}</QueryView>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Card, Column, Row, SectionHeader, Text } from '../../design-system';
 import { formatAmount } from '../../domain/format';
 import { roundTo } from '../../domain/numbers';
@@ -10,14 +10,13 @@ import { getSubgroupNoun } from '../../domain/subgroups';
 interface ToleratedDoseCardProps {
   challenge: Challenge;
   dose: Dose | null;
-  accessory?: ReactNode;
 }
 
-export function ToleratedDoseCard({ challenge, dose, accessory }: ToleratedDoseCardProps): ReactElement {
+export function ToleratedDoseCard({ challenge, dose }: ToleratedDoseCardProps): ReactElement {
   const subgroupNoun = getSubgroupNoun(challenge.subgroup);
   return (
     <Card gap="xs">
-      <SectionHeader title="Largest tolerated dose" accessory={accessory} />
+      <SectionHeader title="Largest tolerated dose" />
       {dose ? (
         <Column accessible>
           <Row gap="xs" align="baseline" wrap>
@@ -31,7 +30,7 @@ export function ToleratedDoseCard({ challenge, dose, accessory }: ToleratedDoseC
           </Text>
         </Column>
       ) : (
-        <Text>None in this challenge. A smaller amount may still suit you.</Text>
+        <Text>None recorded in this challenge.</Text>
       )}
     </Card>
   );

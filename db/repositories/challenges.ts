@@ -10,7 +10,8 @@ import { symptoms } from '../schema/symptoms';
 import { listMealsWhere } from './meals';
 import { listSymptomsWhere } from './symptoms';
 
-async function listChallenges(queries: Queries): Promise<Challenge[]> {
+/** Returns planned challenges first, then the rest in start order. */
+export async function listChallenges(queries: Queries): Promise<Challenge[]> {
   const challengeRows = await queries
     .select()
     .from(challenges)
@@ -22,7 +23,8 @@ async function listChallenges(queries: Queries): Promise<Challenge[]> {
   }));
 }
 
-async function listEntriesAroundDoses(queries: Queries): Promise<DiaryEntries> {
+/** Returns the entries that `calculateProgress` needs for every challenge. */
+export async function listEntriesAroundDoses(queries: Queries): Promise<DiaryEntries> {
   const isDose = isNotNull(meals.challengeDayId);
   const doseDates = queries.select({ localDate: meals.localDate }).from(meals).where(isDose);
   const isNearDose = between(
@@ -42,7 +44,7 @@ async function listEntriesAroundDoses(queries: Queries): Promise<DiaryEntries> {
   };
 }
 
-/** Returns every challenge with its results as of `now`: planned ones first, then the rest in start order. */
+/** Returns every challenge with its results as of `now`, in the order of `listChallenges`. */
 export async function listChallengeProgress(queries: Queries, now: Date): Promise<ChallengeProgress[]> {
   const entries = await listEntriesAroundDoses(queries);
   return (await listChallenges(queries)).map((challenge) => calculateProgress(challenge, entries, now));

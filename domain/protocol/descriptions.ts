@@ -60,16 +60,13 @@ export function describeStep(step: NextStep, today: CalendarDate): string {
   }
 }
 
-function describeSeverity({ maxSeverity }: Dose, isPending: boolean): string {
-  if (maxSeverity === null) return isPending ? 'no symptoms logged so far' : 'no symptoms logged';
-  return isPending ? `worst so far ${maxSeverity}` : `worst ${maxSeverity}`;
-}
-
-/** Returns when a day was eaten and how it went, or when it is due. */
+/** Returns when a day was eaten and its worst symptom, or when it is due. */
 export function describeDay(challenge: ChallengeProgress, day: DayProgress, today: CalendarDate): string {
   if (day.dose) {
     const dateText = formatRelativeDate(getCalendarDate(day.dose.eatenAt), today);
-    return `${dateText} · ${describeSeverity(day.dose, day.result === 'pending')}`;
+    const { maxSeverity } = day.dose;
+    if (maxSeverity === null) return dateText;
+    return `${dateText} · worst ${day.result === 'pending' ? 'so far ' : ''}${maxSeverity}`;
   }
   if (day.result === 'stopped') return 'Not logged';
   const step = challenge.status === 'active' ? getActiveChallengeStep(challenge, today) : null;

@@ -1,5 +1,4 @@
-import { FOOD_IDS_BY_FRUCTAN_SOURCE, PRODUCE_CATEGORIES } from '../../constants/fructan-sources';
-import { findBuiltinFood } from '../foods/catalog';
+import { FOOD_IDS_BY_FRUCTAN_SOURCE } from '../../constants/fructan-sources';
 import type { FoodSnapshot } from '../foods/food';
 import type { Subgroup } from '../subgroups';
 import type { FructanSource } from './challenge';
@@ -7,13 +6,12 @@ import type { ChallengeProgress } from './progress';
 import { findResult, hasOutcome, type ChallengeResult } from './results';
 
 /** Returns null for a food whose fructans have a mixed or unknown source. */
-function findFructanSource({ id, isNeverLow }: FoodSnapshot): FructanSource | null {
-  const listedSource = (['wheat', 'garlic', 'onion'] as const).find((source) =>
-    FOOD_IDS_BY_FRUCTAN_SOURCE[source].includes(id),
+function findFructanSource({ id, source, cutoffGroup, isNeverLow }: FoodSnapshot): FructanSource | null {
+  const listedSource = (['wheat', 'garlic', 'onion'] as const).find((candidate) =>
+    FOOD_IDS_BY_FRUCTAN_SOURCE[candidate].includes(id),
   );
   if (listedSource) return listedSource;
-  const category = findBuiltinFood(id)?.category;
-  return category && PRODUCE_CATEGORIES.includes(category) && !isNeverLow ? 'other' : null;
+  return source === 'builtin' && cutoffGroup === 'freshProduce' && !isNeverLow ? 'other' : null;
 }
 
 /** Returns the latest result that applies to `subgroup` in `food`. A fructan result applies only to its source. */

@@ -1,9 +1,12 @@
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { max } from 'date-fns';
+import { useCallback } from 'react';
 import type { Queries } from '../../db/database';
-import { listChallengeProgress } from '../../db/repositories/challenges';
+import { listChallenges, listEntriesAroundDoses } from '../../db/repositories/challenges';
 import { listPhases } from '../../db/repositories/phases';
 import { listSymptoms } from '../../db/repositories/symptoms';
 import { addCalendarDays, toCalendarDate, type CalendarDate } from '../../domain/calendar';
+import type { Challenge } from '../../domain/protocol/challenge';
 import {
   compareWeeks,
   getFirstWeekRange,
@@ -12,7 +15,13 @@ import {
 } from '../../domain/protocol/elimination';
 import { getNextStep, type NextStep } from '../../domain/protocol/next-step';
 import type { Phase } from '../../domain/protocol/phase';
-import { hasSymptomsBefore, type ChallengeProgress } from '../../domain/protocol/progress';
+import {
+  calculateProgress,
+  hasSymptomsBefore,
+  type ChallengeProgress,
+  type DiaryEntries,
+} from '../../domain/protocol/progress';
+import type { Symptom } from '../../domain/symptoms/symptom';
 import { useNow, useToday } from '../../providers/NowProvider';
 import { useServices } from '../../providers/services';
 import { queryKeys } from '../query-keys';
@@ -29,36 +38,55 @@ export interface Protocol {
   hasRecentSymptoms: boolean;
 }
 
-async function loadProtocol(queries: Queries, now: Date): Promise<Protocol> {
+interface ProtocolRecords {
+  loadedAt: Date;
+  phases: Phase[];
+  challenges: Challenge[];
+  doseEntries: DiaryEntries;
+  recentSymptoms: Symptom[];
+}
+
+async function loadRecords(queries: Queries, now: Date): Promise<ProtocolRecords> {
   const today = toCalendarDate(now);
-  const phases = await listPhases(queries);
-  const challenges = await listChallengeProgress(queries, now);
-  const recentSymptoms = await listSymptoms(queries, {
-    startDate: addCalendarDays(today, -2),
-    endDate: today,
-  });
+  const recentRange = { startDate: addCalendarDays(today, -2), endDate: addCalendarDays(today, 1) };
+  return {
+    loadedAt: now,
+    phases: await listPhases(queries),
+    challenges: await listChallenges(queries),
+    doseEntries: await listEntriesAroundDoses(queries),
+    recentSymptoms: await listSymptoms(queries, recentRange),
+  };
+}
+
+function deriveProtocol({ phases, ...records }: ProtocolRecords, now: Date): Protocol {
+  const today = toCalendarDate(now);
   const openPhase = phases.at(-1) ?? null;
+  const challenges = records.challenges.map((challenge) =>
+    calculateProgress(challenge, records.doseEntries, now),
+  );
   return {
     today,
     phases,
     openPhase,
     nextStep: openPhase && getNextStep(openPhase, challenges, today),
     challenges,
-    hasRecentSymptoms: hasSymptomsBefore(recentSymptoms, now.getTime() + 1),
+    hasRecentSymptoms: hasSymptomsBefore(records.recentSymptoms, now.getTime() + 1),
   };
 }
 
-/** Reloads whenever `useNow` changes, because time alone turns a pending day into an ok one. */
+/** Derives the results again whenever `useNow` changes, because time alone turns a pending day into an ok one. */
 export function useProtocolQuery(): UseQueryResult<Protocol> {
-  const { clock } = useServices();
+  const { clock, database } = useServices();
   const now = useNow();
-  return useDiaryQuery(
-    queryKeys.protocol('state', now.getTime()),
-    (queries) => loadProtocol(queries, clock.getNow()),
-    {
-      placeholderData: keepPreviousData,
-    },
-  );
+  return useQuery({
+    queryKey: queryKeys.protocol('records'),
+    queryFn: () => database.runQuery((queries) => loadRecords(queries, clock.getNow())),
+    // `now` can be a minute older than an entry that was just saved.
+    select: useCallback(
+      (records: ProtocolRecords) => deriveProtocol(records, max([now, records.loadedAt])),
+      [now],
+    ),
+  });
 }
 
 export function useWeekComparisonQuery(startedAt: CalendarDate): UseQueryResult<WeekComparison> {

@@ -8,7 +8,13 @@ export function useReminderNavigation(): void {
   const { reminders } = useServices();
   const router = useRouter();
   useEffect(
-    () => reminders.subscribeToPresses((kind) => router.navigate(kind === 'dose' ? PROTOCOL_ROUTE : '/')),
+    () =>
+      reminders.subscribeToPresses((kind) => {
+        const route = kind === 'dose' ? PROTOCOL_ROUTE : '/';
+        // From a screen above the tabs, `navigate` would push a second copy of them.
+        if (router.canDismiss()) router.dismissTo(route);
+        else router.navigate(route);
+      }),
     [reminders, router],
   );
 }
