@@ -173,7 +173,7 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
     scope: 'stock; stock-cube; gravy',
     words: 'chicken beef vegetable turkey fish lamb veal pork brown rich instant seasoned',
   },
-  { scope: 'salad-dressing', words: 'salad' },
+
   {
     scope: 'hot-sauce; hoisin-sauce; soy-sauce; salsa; pesto; worcestershire-sauce; ketchup',
     words: 'sauce',

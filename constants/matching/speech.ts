@@ -56,7 +56,7 @@ export const FILLING_WORDS = `ham cheese egg bacon sausage chicken turkey beef s
 
 /** Names that contain a connector and may be missing from the catalogue. */
 export const FIXED_NAMES = `sweet and sour, hot and sour, salt and vinegar, salt and pepper squid, surf and turf,
-  bubble and squeak, bangers and mash, cookies and cream, toad in the hole, pigs in blankets, corn on the cob, chicken a la king,
+  bubble and squeak,  cookies and cream, toad in the hole, pigs in blankets, corn on the cob, chicken a la king,
   mac and cheese, macaroni and cheese, fish and chips, bread and butter pudding, peanut butter and jelly, peanut butter and jam,
   roast dinner, sunday roast, english breakfast, cooked breakfast, fry up, take out, pot roast`;
 

@@ -18,6 +18,8 @@ export interface FoodMention {
   amount: Amount;
   /** The last word that joins the food to the one before it: "with" in "coffee with milk". Empty in a list. */
   connector: string;
+  /** True for a food split from a run of words that could also be one dish: "lemon garlic prawns". */
+  isAmbiguous?: boolean;
 }
 
 const SALAD_LEAF_TERMS = createTermSet(SALAD_LEAF_WORDS);
@@ -74,9 +76,10 @@ function splitFoodRun(index: FoodIndex, tokens: readonly Token[]): Token[][] | n
 
 /** Two foods side by side are usually one dish ("banana bread"), unless the first is a plural. */
 function findListedNames(index: FoodIndex, phrase: Phrase): Token[][] | null {
-  if (DISH_TERMS.has(getLastTerm(phrase)) || phrase.nameTokens.length > MAX_RUN_LENGTH) return null;
+  const isDish = DISH_TERMS.has(getLastTerm(phrase)) || getLastTerm(phrase) === 'salad';
+  if (isDish || phrase.nameTokens.length > MAX_RUN_LENGTH) return null;
   const names = splitFoodRun(index, phrase.nameTokens) ?? [];
-  const startsWithPlural = names[0]?.some(({ word, term }) => word.endsWith('s') && word !== term);
+  const startsWithPlural = names[0]?.slice(-1).some(({ word, term }) => word.endsWith('s') && word !== term);
   return names.length > 2 || startsWithPlural ? names : null;
 }
 
@@ -102,9 +105,10 @@ function createMentions(index: FoodIndex, phrase: Phrase): FoodMention[] {
   if (boundary === 'context' || nameTokens.every(({ term }) => isNeutralTerm(term))) return [];
   const names = findListedNames(index, phrase);
   return (
-    names?.map((tokens, position) => createMention(index, tokens, position === 0 ? amount : null)) ?? [
-      mention,
-    ]
+    names?.map((tokens, position) => ({
+      ...createMention(index, tokens, position === 0 ? amount : null),
+      isAmbiguous: true,
+    })) ?? [mention]
   );
 }
 

@@ -83,6 +83,12 @@ describe('the portions of a description', () => {
     expect(parseMealText(index, text)).toEqual([{ label: 'rice', portionG, confidence: 0.2 }]);
   });
 
+  it('gives low confidence to foods split from what could be one dish', () => {
+    expect(parseMealText(index, 'lemon garlic prawns').map(({ confidence }) => confidence)).toEqual([
+      0.5, 0.5, 0.5,
+    ]);
+  });
+
   it('is more confident of a stated amount than of a guessed one', () => {
     const [stated, guessed] = parseMealText(index, '150 g rice and chicken');
     expect(stated.confidence).toBeGreaterThan(guessed.confidence);

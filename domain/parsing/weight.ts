@@ -110,6 +110,7 @@ export function calculateWeight(food: Food | null, amount: Amount, label: string
       unit: packageSize.unit,
     });
   }
+  if (unit === 'piece') return weighNamedPieces(food, quantity ?? 1, label) ?? weighUnits(food, amount, unit);
   if (unit !== null) return weighUnits(food, amount, unit);
   if (quantity === null) return weighServings(food, SIZE_FACTORS[size ?? 'medium']);
   const isBabySized = /\b(baby|pearl)\b/i.test(label) && findMeasure(food, 'medium') !== undefined;

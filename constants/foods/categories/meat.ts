@@ -133,6 +133,7 @@ export const MEAT: FoodCategory = {
         'silverside',
         'topside',
         'hanger steak',
+        'rib eye',
       ],
       servingG: 150,
       measuresG: { piece: 200, slice: 30, cup: 140 },
