@@ -30,8 +30,8 @@ export function SummaryTable({ columns }: { columns: readonly SummaryColumn[] })
   return (
     <ListCard>
       {columns.length > 1 && (
-        <Row gap="xs" aria-hidden style={styles.row}>
-          <Text style={styles.label} />
+        <Row gap="sm" aria-hidden style={styles.row}>
+          <Text style={styles.cell} />
           {columns.map(({ title }) => (
             <Text key={title} variant="captionStrong" color="secondary" align="right" style={styles.cell}>
               {title}
@@ -40,8 +40,8 @@ export function SummaryTable({ columns }: { columns: readonly SummaryColumn[] })
         </Row>
       )}
       {ROWS.map(({ label, formatValue }) => (
-        <Row key={label} gap="xs" accessible style={styles.row}>
-          <Text variant="caption" color="secondary" style={styles.label}>
+        <Row key={label} gap="sm" accessible style={styles.row}>
+          <Text variant="caption" color="secondary" style={styles.cell}>
             {label}
           </Text>
           {columns.map(({ title = '', summary }) => (
@@ -63,6 +63,5 @@ export function SummaryTable({ columns }: { columns: readonly SummaryColumn[] })
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm + spacing.xxs },
-  label: { flex: 0.9 },
   cell: { flex: 1, fontVariant: ['tabular-nums'] },
 });
