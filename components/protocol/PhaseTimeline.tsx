@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CHALLENGE_PRESETS } from '../../constants/challenge-presets';
 import { Column, ProgressBar, radius, sizes, spacing, Text, Touchable, useTheme } from '../../design-system';
-import { formatShortDate } from '../../domain/calendar';
+import { countDaysBetween, formatCalendarDate, type CalendarDate } from '../../domain/calendar';
 import { getWeekNumber, MAX_ELIMINATION_WEEKS } from '../../domain/protocol/elimination';
 import { PHASE_KINDS, PHASE_LABELS, type Phase, type PhaseKind } from '../../domain/protocol/phase';
 import { countTestedTargets } from '../../domain/protocol/results';
@@ -12,12 +12,18 @@ import type { Protocol } from '../../hooks/protocol/useProtocol';
 
 /** Below this window width, "Personalisation" does not fit a third of the row at caption size. */
 const NARROW_WIDTH = 360;
+/** An older date shows its year instead of its day, since a segment has no room for both. */
+const RECENT_DAY_COUNT = 330;
 
 interface Segment {
   label: string;
   dateText: string;
   /** Null for a phase that is still ahead. */
   fraction: number | null;
+}
+
+function formatSegmentDate(date: CalendarDate, today: CalendarDate): string {
+  return formatCalendarDate(date, countDaysBetween(date, today) > RECENT_DAY_COUNT ? 'MMM yyyy' : 'd MMM');
 }
 
 function getOpenPhaseFraction({ kind, startedAt }: Phase, { challenges, today }: Protocol): number {
@@ -30,10 +36,10 @@ function getSegment(kind: PhaseKind, openPhase: Phase, protocol: Protocol): Segm
   const phase = protocol.phases.findLast((candidate) => candidate.kind === kind);
   if (!phase) return { label, dateText: 'Not started', fraction: null };
   if (phase.endedAt && PHASE_KINDS.indexOf(kind) > PHASE_KINDS.indexOf(openPhase.kind)) {
-    return { label, dateText: `until ${formatShortDate(phase.endedAt, protocol.today)}`, fraction: null };
+    return { label, dateText: `until ${formatSegmentDate(phase.endedAt, protocol.today)}`, fraction: null };
   }
   const fraction = phase.endedAt ? 1 : getOpenPhaseFraction(phase, protocol);
-  return { label, dateText: `from ${formatShortDate(phase.startedAt, protocol.today)}`, fraction };
+  return { label, dateText: `from ${formatSegmentDate(phase.startedAt, protocol.today)}`, fraction };
 }
 
 export function PhaseTimeline({

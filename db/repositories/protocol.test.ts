@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { addCalendarDays } from '../../domain/calendar';
+import { addCalendarDays, formatCalendarDate } from '../../domain/calendar';
 import { findPhaseOnDate, PHASE_KINDS } from '../../domain/protocol/phase';
 import { createTimestamp, getCalendarDate } from '../../domain/timestamp';
 import {
@@ -79,6 +79,12 @@ describe('phases', () => {
     await expect(runTask((queries) => queries.insert(phases).values(row))).rejects.toMatchObject(
       UNIQUE_VIOLATION,
     );
+  });
+
+  test('in New York, a phase shows the date on which it was started', async () => {
+    setTimeZone('America/New_York');
+    await changePhase('reintroduction', '2026-06-15');
+    expect(formatCalendarDate((await runTask(listPhases))[1].startedAt, 'd MMMM')).toBe('15 June');
   });
 
   test('in New York, a meal at 21:00 the evening before a phase keeps the previous phase', async () => {

@@ -10,9 +10,9 @@ import { describeConfounders, describeDay, describeStartDateError } from './desc
 const ONION = createTestFood('Onion, raw', { fructan: 2 });
 
 test.each([
-  [5, [createTestSymptom(2, 2)], 'Yesterday · worst so far 2'],
+  [5, [createTestSymptom(2, 2)], 'Yesterday · worst so far\u00a02'],
   [25, [], 'Yesterday'],
-  [25, [createTestSymptom(2, 0)], 'Yesterday · worst 0'],
+  [25, [createTestSymptom(2, 0)], 'Yesterday · worst\u00a00'],
 ])('describeDay at hour %d with %j', (hour, symptoms, expected) => {
   const challenge = createTestProgress({ meals: [createTestDose(1)], symptoms, hour });
   expect(describeDay(challenge, challenge.days[0], '2026-06-16')).toBe(expected);

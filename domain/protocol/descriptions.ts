@@ -66,7 +66,7 @@ export function describeDay(challenge: ChallengeProgress, day: DayProgress, toda
     const dateText = formatRelativeDate(getCalendarDate(day.dose.eatenAt), today);
     const { maxSeverity } = day.dose;
     if (maxSeverity === null) return dateText;
-    return `${dateText} · worst ${day.result === 'pending' ? 'so far ' : ''}${maxSeverity}`;
+    return `${dateText} · worst${day.result === 'pending' ? ' so far' : ''}\u00a0${maxSeverity}`;
   }
   if (day.result === 'stopped') return 'Not logged';
   const step = challenge.status === 'active' ? getActiveChallengeStep(challenge, today) : null;

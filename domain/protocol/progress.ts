@@ -8,7 +8,7 @@ import { createTimestamp, getCalendarDate, type Timestamp } from '../timestamp';
 import type { Challenge, ChallengeDay, ChallengeOutcome } from './challenge';
 
 /** The lowest severity that gives a day the result `symptoms`. */
-export const SYMPTOMS_RESULT_SEVERITY = 4;
+const SYMPTOMS_RESULT_SEVERITY = 4;
 
 export type DayResult = 'pending' | 'ok' | 'symptoms' | 'stopped';
 

@@ -13,4 +13,3 @@ export const toleranceNoteFormSchema = z.object({
   subgroup: subgroupSchema.nullable(),
   text: z.string().trim().min(1, 'Write a note first'),
 });
-export type ToleranceNoteForm = z.infer<typeof toleranceNoteFormSchema>;
