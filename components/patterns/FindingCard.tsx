@@ -48,7 +48,7 @@ export function FindingCard({ finding, onOpen }: FindingCardProps): ReactElement
         </Text>
       )}
       <Row gap="sm" justify="space-between">
-        <Text variant="caption" color="secondary" style={{ flexShrink: 1 }}>
+        <Text variant="caption" color="secondary" style={{ flex: 1 }}>
           {CLINICIAN_NOTE}
         </Text>
         {onOpen && (

@@ -8,7 +8,7 @@ import { isComparable, type ReportDay } from './report-days';
 import { formatMeanSeverity } from './finding-text';
 import { classifyLoad } from './findings';
 
-export const OVERLAY_TYPES = ['sleep', 'hrv', 'exercise'] as const;
+const OVERLAY_TYPES = ['sleep', 'hrv', 'exercise'] as const;
 export type OverlayType = (typeof OVERLAY_TYPES)[number];
 
 const OVERLAY_UNITS: Record<OverlayType, { unit: string; decimalCount: number; axisStep: number }> = {

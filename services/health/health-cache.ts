@@ -1,4 +1,4 @@
-import { openDatabase, type Database, type Queries, type SqlConnection } from '../../db/database';
+import type { Queries, SqlConnection } from '../../db/database';
 import {
   deleteHealthValues,
   listHealthDays,
@@ -6,6 +6,7 @@ import {
   type PartialHealthDay,
 } from '../../db/health/health-days';
 import { HEALTH_MIGRATION_SCRIPTS } from '../../db/health/schema';
+import { createLazyDatabase } from '../../db/lazy-database';
 import { addCalendarDays, toCalendarDate, type DateRange } from '../../domain/calendar';
 import { deriveCyclePhases } from '../../domain/health/cycle';
 import { HEALTH_FIELDS, type HealthContext, type HealthStatus } from '../../domain/health/health-day';
@@ -52,17 +53,7 @@ export function createHealthCache(
   clock: Clock,
   openConnection: () => Promise<SqlConnection>,
 ): HealthCache {
-  let pendingDatabase: Promise<Database> | null = null;
-
-  function getDatabase(): Promise<Database> {
-    pendingDatabase ??= openConnection()
-      .then((connection) => openDatabase(connection, HEALTH_MIGRATION_SCRIPTS))
-      .catch((error: unknown) => {
-        pendingDatabase = null;
-        throw error;
-      });
-    return pendingDatabase;
-  }
+  const database = createLazyDatabase(openConnection, HEALTH_MIGRATION_SCRIPTS);
 
   async function refreshTypes(queries: Queries, types: readonly HealthType[]): Promise<HealthContext> {
     const now = clock.getNow();
@@ -88,10 +79,9 @@ export function createHealthCache(
   return {
     async refresh(types) {
       // Reading inside the transaction stops a slow read from restoring values that were erased meanwhile.
-      return (await getDatabase()).runTransaction((queries) => refreshTypes(queries, types));
+      return database.runTransaction((queries) => refreshTypes(queries, types));
     },
     async erase(types = HEALTH_TYPES) {
-      const database = await getDatabase();
       await database.runTransaction(async (queries) => {
         for (const type of types) await deleteHealthValues(queries, type);
       });
