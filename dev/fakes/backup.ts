@@ -10,7 +10,7 @@ interface FakeFile {
   bytes: Uint8Array;
 }
 
-export interface FakeFileSystem {
+interface FakeFileSystem {
   /** Files outside the app. The picker picks the last one, and saved files are appended. */
   userFiles: FakeFile[];
   isPickerCancelled: boolean;

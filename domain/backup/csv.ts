@@ -17,7 +17,7 @@ export type DecimalSeparator = '.' | ',';
 type Cell = string | number | null;
 
 /** All entries of some whole days, each list in time order. */
-export interface CsvInput {
+interface CsvInput {
   meals: readonly Meal[];
   symptoms: readonly Symptom[];
   phases: readonly Phase[];
