@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { Button, Screen, Text, TextField } from '../../design-system';
+import { Button, FieldError, Screen, Text, TextField } from '../../design-system';
 import type { ImportedRecipe } from '../../domain/api/recipe';
 import { NO_INGREDIENTS_MESSAGE, recipeFormSchema } from '../../domain/capture/recipe-form';
 import type { DraftItemInput } from '../../domain/meals/draft';
@@ -46,14 +46,22 @@ export function RecipeFormScreen({ recipe, onSubmit }: RecipeFormScreenProps): R
 
   const submitForm = handleSubmit((portion) => {
     const items = convertRecipeToItems(getFoodIndex(), portion);
-    if (items.length === 0)
-      return setError('ingredients', { message: NO_INGREDIENTS_MESSAGE }, { shouldFocus: true });
+    if (items.length === 0) return setError('ingredients', { message: NO_INGREDIENTS_MESSAGE });
     allowLeaving();
     onSubmit(items);
   });
 
+  // A long ingredient list can push a field's own error out of view.
+  const hasErrors = Object.keys(formState.errors).length > 0;
+  const footer = (
+    <>
+      <FieldError message={hasErrors ? 'Check the marked field above' : undefined} />
+      <Button label="Review meal" onPress={submitForm} />
+    </>
+  );
+
   return (
-    <Screen title="Recipe" footer={<Button label="Review meal" onPress={submitForm} />}>
+    <Screen title="Recipe" footer={footer}>
       {recipe?.name ? (
         <Text role="heading" variant="heading">
           {recipe.name}
@@ -64,7 +72,6 @@ export function RecipeFormScreen({ recipe, onSubmit }: RecipeFormScreenProps): R
         name="servings"
         render={({ field, fieldState }) => (
           <TextField
-            ref={field.ref}
             label="The recipe makes"
             suffix="servings"
             hint={describeYield(recipe)}
@@ -91,7 +98,6 @@ export function RecipeFormScreen({ recipe, onSubmit }: RecipeFormScreenProps): R
         name="ingredients"
         render={({ field, fieldState }) => (
           <TextField
-            ref={field.ref}
             label="Ingredients"
             placeholder={'400 g potatoes\n2 tbsp olive oil'}
             hint="One on each line, for the whole recipe. Change anything you swapped or left out."

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, Screen, TextField } from '../../design-system';
@@ -26,7 +26,9 @@ export function VoiceScreen(): ReactElement {
   const { analyzeText } = useMealAnalyzer();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { text: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
-  const { value: text, onChange: setText, ref: registerInput } = field;
+  const { value: text, onChange: setText } = field;
+  // Each request remounts the field, which then takes the focus.
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
   const dictation = useDictation(text, setText);
   const allowLeaving = useDiscardGuard(text.trim() !== '');
 
@@ -81,7 +83,8 @@ export function VoiceScreen(): ReactElement {
   return (
     <Screen title={SCREEN_TITLE} footer={footer}>
       <TextField
-        ref={registerInput}
+        key={focusRequestCount}
+        autoFocus={focusRequestCount > 0}
         label="What you ate"
         placeholder="For example, “a bowl of porridge with strawberries”"
         hint="Sent only to find the foods, and not kept."
@@ -93,7 +96,10 @@ export function VoiceScreen(): ReactElement {
         onChangeText={setText}
         error={fieldState.error?.message}
       />
-      <DictationPanel dictation={dictation} onTypeInstead={() => form.setFocus('text')} />
+      <DictationPanel
+        dictation={dictation}
+        onTypeInstead={() => setFocusRequestCount(focusRequestCount + 1)}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { storedFoods } from '../../db/schema/foods';
 import { createFakePhotoStore } from '../../dev/fakes/photo-store';
 import { RequestError } from '../../services/http/request-error';
@@ -220,7 +220,7 @@ describe('a kept photo', () => {
     const photoStore = { ...createFakePhotoStore(), getUri: (path) => `${documentDirectory.uri}/${path}` };
     const app = await renderLogTab({ services: { photoStore } });
     await SUBMIT_INPUT.camera(app);
-    await app.toggleSwitch('Keep photo');
+    await fireEvent(await screen.findByLabelText('Keep photo'), 'valueChange', true);
     const { photoPath } = await saveOnlyMeal(app);
     documentDirectory.uri = 'file:///second';
     await app.restartApp();

@@ -99,6 +99,8 @@ test('network speech', async ({ page, preview }) => {
   await preview.pressControl('Log meal');
   await preview.pressControl('Voice');
   await captureState(page, preview, 'speech service?', 'capture-voice-consent');
+  await preview.pressControl('Type instead');
+  await expect(page.getByRole('textbox', { name: 'What you ate' })).toBeFocused();
 });
 
 test('recipe', async ({ page, preview }) => {
@@ -126,6 +128,10 @@ test('recipe', async ({ page, preview }) => {
   await preview.setConditions({ networkMode: 'online' });
   await preview.pressControl('Try again');
   await captureState(page, preview, RECIPE.name, 'capture-recipe-form');
+  await preview.enterText('The recipe makes', '');
+  await preview.pressControl('Review meal');
+  await captureState(page, preview, 'Enter a number', 'capture-recipe-invalid');
+  await preview.enterText('The recipe makes', '4');
   await preview.pressControl('Review meal');
   await captureState(page, preview, 'Save meal', 'capture-recipe-review');
 });
