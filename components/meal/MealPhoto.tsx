@@ -9,7 +9,8 @@ export function MealPhoto({ uri }: { uri: string }): ReactElement {
   return (
     <Image
       source={{ uri }}
-      alt="Photo of the meal"
+      accessible
+      accessibilityLabel="Photo of the meal"
       cachePolicy="none"
       style={[styles.photo, { backgroundColor: colors.track }]}
     />

@@ -127,7 +127,8 @@ export async function renderApp({
     },
 
     async toggleSwitch(name) {
-      const control = await findControl(name, 'switch');
+      // The testing library gives Android's switch no role, so it is found by its label.
+      const control = await screen.findByLabelText(name, {}, WAIT_OPTIONS);
       await fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
       await flushUpdates();
     },
