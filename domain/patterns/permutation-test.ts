@@ -6,6 +6,8 @@ import { calculateDotProduct, type Vector } from './vectors';
 const PERMUTATION_COUNT = 399;
 /** A rotation of a shuffled list is as random as a new shuffle, and far cheaper without a JIT. */
 const ROTATIONS_PER_SHUFFLE = 20;
+/** A statistic is significant early if no permutation has reached it when a borderline one would expect this many. */
+const MIN_EXPECTED_EXCEEDANCES = 4;
 /** A constant seed gives the same result for the same diary. */
 const SEED = 0x5eed1eaf;
 /** Lets a permutation that ties with a statistic count as reaching it, despite floating-point error. */
@@ -50,7 +52,9 @@ export function runPermutationTest(test: PermutationTest): boolean[] {
   let exceedanceCounts = statistics.map(() => 0);
 
   for (let permutationIndex = 0; permutationIndex < PERMUTATION_COUNT; permutationIndex += 1) {
-    if (exceedanceCounts.every((count) => count > maxExceedanceCount)) break;
+    const isZeroConclusive = permutationIndex * significanceLevel >= MIN_EXPECTED_EXCEEDANCES;
+    if (exceedanceCounts.every((count) => count > maxExceedanceCount || (count === 0 && isZeroConclusive)))
+      break;
     const permuteValues = permutationIndex % ROTATIONS_PER_SHUFFLE === 0 ? shuffleValues : rotateValues;
     for (const values of outcomeGroups) permuteValues(values, generator);
     const permutedOutcome = ([] as number[]).concat(...outcomeGroups);
