@@ -12,8 +12,9 @@ const MEAL_LABELS: (BadgeProps & { meaning: string })[] = [
   {
     label: 'Fructans',
     tone: 'red',
+    icon: 'chevron-double-up',
     meaning:
-      'A subgroup’s name means that a food is moderate (amber) or high (red) in it. Moderate runs from the research cut-off to twice that, which is our own convention.',
+      'A subgroup’s name means that a food is moderate (one arrow) or high (two arrows) in it. Moderate runs from the research cut-off to twice that, which is our own convention.',
   },
   {
     label: 'Not rated',

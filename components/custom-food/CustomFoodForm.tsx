@@ -7,6 +7,8 @@ import {
   createCustomFoodForm,
   customFoodFormSchema,
   MAX_NAME_LENGTH,
+  type CustomFoodInput,
+  type CustomFoodValues,
 } from '../../domain/foods/custom-food';
 import { createDraftItem, listValidItems } from '../../domain/meals/draft';
 import { SUBGROUP_LABELS, SUBGROUPS } from '../../domain/subgroups';
@@ -42,7 +44,7 @@ export function CustomFoodForm({ storedFood, initialName }: CustomFoodFormProps)
   );
   useLayoutEffect(() => store.setState({ ingredients: initialIngredients }), [store, initialIngredients]);
 
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm<CustomFoodInput, unknown, CustomFoodValues>({
     resolver: zodResolver(customFoodFormSchema),
     mode: 'onChange',
     defaultValues: createCustomFoodForm(storedFood, initialName),

@@ -10,13 +10,15 @@ interface FoodRowProps {
   food: Food;
   /** Adds the serving's amount of this subgroup. */
   subgroup?: Subgroup | null;
+  /** The other name under which the search found it. */
+  alias?: string | null;
   onPress: () => void;
 }
 
-export function FoodRow({ food, subgroup, onPress }: FoodRowProps): ReactElement {
+export function FoodRow({ food, subgroup, alias, onPress }: FoodRowProps): ReactElement {
   const amountG = subgroup && food.amountsG[subgroup];
   const amountText = subgroup && amountG ? ` · ${formatAmount(amountG)} g ${getSubgroupNoun(subgroup)}` : '';
-  const subtitle = describeServing(food) + amountText;
+  const subtitle = describeServing(food) + amountText + (alias ? ` · also for ${alias}` : '');
   return (
     <ListRow
       leading={<Tile emoji={food.emoji} />}

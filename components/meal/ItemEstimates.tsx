@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row, spacing, Text } from '../../design-system';
 import type { FoodSnapshot } from '../../domain/foods/food';
 import { calculatePortionAmounts } from '../../domain/foods/portion';
-import { ratePortion } from '../../domain/foods/rating';
+import { rateSubgroups } from '../../domain/foods/rating';
 import { formatAmount } from '../../domain/format';
 import { SUBGROUP_LABELS, SUBGROUPS, type Subgroup } from '../../domain/subgroups';
 import { RATING_BADGES } from '../shared/RatingBadge';
@@ -11,12 +11,12 @@ import { RATING_BADGES } from '../shared/RatingBadge';
 /** Six columns need this much window width at the default text size. */
 const MIN_WIDTH_FOR_ONE_LINE = 360;
 
-/** The six estimates of one item. The subgroups over their cut-off take the colour of its rating. */
+/** The six estimates of one item. A subgroup over its cut-off takes the colour of its rating. */
 export function ItemEstimates({ food, portionG }: { food: FoodSnapshot; portionG: number }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const cellWidth = width / fontScale >= MIN_WIDTH_FOR_ONE_LINE ? '16.66%' : '33.33%';
   const amountsG = calculatePortionAmounts(food, portionG);
-  const { rating, subgroups } = ratePortion(food, portionG);
+  const ratings = rateSubgroups(food, portionG);
 
   function formatEstimate(subgroup: Subgroup): string {
     const amountG = amountsG[subgroup];
@@ -35,6 +35,7 @@ export function ItemEstimates({ food, portionG }: { food: FoodSnapshot; portionG
       style={styles.grid}
     >
       {SUBGROUPS.map((subgroup) => {
+        const rating = ratings.find((subgroupRating) => subgroupRating.subgroup === subgroup)?.rating;
         const amountColor = amountsG[subgroup] ? 'primary' : 'secondary';
         return (
           <Column key={subgroup} style={{ width: cellWidth }}>
@@ -43,7 +44,7 @@ export function ItemEstimates({ food, portionG }: { food: FoodSnapshot; portionG
             </Text>
             <Text
               variant={amountsG[subgroup] ? 'microStrong' : 'micro'}
-              color={subgroups.includes(subgroup) ? RATING_BADGES[rating].tone : amountColor}
+              color={rating ? RATING_BADGES[rating].tone : amountColor}
               numberOfLines={1}
               isCompact
             >

@@ -2,20 +2,29 @@ import type { ReactElement } from 'react';
 import { Badge, Column, Row, Text, type BadgeProps } from '../../design-system';
 import { formatAmount, formatList } from '../../domain/format';
 import type { MealLabel } from '../../domain/meals/label';
-import { getSubgroupNoun, SUBGROUP_LABELS } from '../../domain/subgroups';
+import { getSubgroupNoun, SUBGROUP_LABELS, type Subgroup } from '../../domain/subgroups';
 import { RATING_BADGES } from '../shared/RatingBadge';
 
-export function getMealBadge(label: MealLabel): Required<BadgeProps> {
+export function getMealBadge(label: MealLabel): BadgeProps {
   if (label.kind === 'stacking') return { label: 'Stacking', tone: 'amber' };
   if (label.kind === 'low' || label.kind === 'unknown') return RATING_BADGES[label.kind];
   const [firstName, ...otherNames] = label.subgroups.map((subgroup) => SUBGROUP_LABELS[subgroup]);
   return {
     label: otherNames.length > 0 ? `${firstName} +${otherNames.length}` : `${firstName}`,
     tone: RATING_BADGES[label.kind].tone,
+    // The icon tells high from moderate without colour.
+    icon: label.kind === 'high' ? 'chevron-double-up' : 'chevron-up',
   };
 }
 
-function explainMealLabel(label: MealLabel): string {
+function explainSubgroups(highSubgroups: Subgroup[], moderateSubgroups: Subgroup[]): string {
+  return Object.entries({ High: highSubgroups, Moderate: moderateSubgroups })
+    .filter(([, subgroups]) => subgroups.length > 0)
+    .map(([level, subgroups]) => `${level} in ${formatList(subgroups.map(getSubgroupNoun))}.`)
+    .join(' ');
+}
+
+export function explainMealLabel(label: MealLabel): string {
   switch (label.kind) {
     case 'low':
       return 'Each food is low at its portion.';
@@ -24,14 +33,17 @@ function explainMealLabel(label: MealLabel): string {
     case 'stacking':
       return `No food is over its cut-off, but this sitting adds up to ${formatAmount(label.windowLoadG)} g${label.isLactose ? ' of lactose' : ''}.`;
     default:
-      return `Moderate or high in ${formatList(label.subgroups.map(getSubgroupNoun))}, from: ${label.foodNames.join('; ')}.`;
+      return explainSubgroups(
+        label.highSubgroups,
+        label.subgroups.filter((subgroup) => !label.highSubgroups.includes(subgroup)),
+      );
   }
 }
 
 /** The meal's label with the reason for it. */
 export function MealLabelNote({ label }: { label: MealLabel }): ReactElement {
   return (
-    <Row gap="md" align="flex-start">
+    <Row gap="md">
       <Column fill>
         <Text variant="caption">{explainMealLabel(label)}</Text>
       </Column>

@@ -106,7 +106,9 @@ export function SearchScreen(): ReactElement {
       }
     >
       {mealItems && <ParsedMealPreview items={mealItems} />}
-      {foods.length > 0 && <FoodResults foods={foods} subgroup={subgroup} onPressFood={openFood} />}
+      {foods.length > 0 && (
+        <FoodResults foods={foods} query={query} subgroup={subgroup} onPressFood={openFood} />
+      )}
       {!mealItems && foods.length === 0 && (
         <StateView
           isCompact

@@ -1,6 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Badge, ListCard, ListRow, StateView, Tile, type IconName } from '../../design-system';
+import {
+  Badge,
+  ListCard,
+  ListRow,
+  StateView,
+  Tile,
+  type BadgeProps,
+  type IconName,
+} from '../../design-system';
 import { labelMeal } from '../../domain/meals/label';
 import type { Meal } from '../../domain/meals/meal';
 import { getMealEmoji, getMealTypeLabel, summarizeItems } from '../../domain/meals/summary';
@@ -9,7 +17,7 @@ import { MAX_SEVERITY, SYMPTOM_LABELS, type Symptom } from '../../domain/symptom
 import { formatTime } from '../../domain/timestamp';
 import type { DiaryDay } from '../../hooks/useDiaryDay';
 import { useToday } from '../../providers/NowProvider';
-import { getMealBadge } from '../meal/MealLabel';
+import { explainMealLabel, getMealBadge } from '../meal/MealLabel';
 
 const SYMPTOM_ICONS: Record<Symptom['type'], IconName> = {
   bloating: 'chart-bubble',
@@ -24,9 +32,11 @@ const SYMPTOM_ICONS: Record<Symptom['type'], IconName> = {
 
 function MealRow({ meal, nearbyMeals }: { meal: Meal; nearbyMeals: Meal[] }): ReactElement {
   const router = useRouter();
-  const badge = meal.challengeDayId
-    ? ({ label: 'Planned dose', tone: 'action' } as const)
-    : getMealBadge(labelMeal(meal, nearbyMeals));
+  const label = labelMeal(meal, nearbyMeals);
+  const badge: BadgeProps = meal.challengeDayId
+    ? { label: 'Planned dose', tone: 'action' }
+    : getMealBadge(label);
+  const spokenLabel = badge.icon ? explainMealLabel(label) : badge.label;
   const title = getMealTypeLabel(meal.mealType);
   const subtitle = `${formatTime(meal.eatenAt)} · ${summarizeItems(meal.items)}`;
   return (
@@ -36,7 +46,7 @@ function MealRow({ meal, nearbyMeals }: { meal: Meal; nearbyMeals: Meal[] }): Re
       subtitle={subtitle}
       subtitleLineCount={1}
       trailing={<Badge {...badge} />}
-      aria-label={`${title}, ${subtitle}, ${badge.label}`}
+      aria-label={`${title}, ${subtitle}, ${spokenLabel}`}
       onPress={() => router.push(`/meal/${meal.id}`)}
     />
   );

@@ -49,8 +49,8 @@ export const customFoodFormSchema = z.discriminatedUnion('method', [
       },
     ),
 ]);
-type CustomFoodForm = z.input<typeof customFoodFormSchema>;
-type CustomFoodValues = z.output<typeof customFoodFormSchema>;
+export type CustomFoodInput = z.input<typeof customFoodFormSchema>;
+export type CustomFoodValues = z.output<typeof customFoodFormSchema>;
 
 /** A food with what it was made from. `ingredients` is null when its grams were entered directly. */
 interface CustomFood {
@@ -60,7 +60,7 @@ interface CustomFood {
 }
 
 /** Returns the form's initial text: the values of `customFood`, or an empty form with `initialName`. */
-export function createCustomFoodForm(customFood: CustomFood | null, initialName: string): CustomFoodForm {
+export function createCustomFoodForm(customFood: CustomFood | null, initialName: string): CustomFoodInput {
   const hasEnteredGrams = customFood !== null && !customFood.ingredients;
   return {
     name: customFood?.food.name ?? initialName,

@@ -27,6 +27,11 @@ export interface PortionRating {
   subgroups: Subgroup[];
 }
 
+interface SubgroupRating {
+  subgroup: Subgroup;
+  rating: 'moderate' | 'high';
+}
+
 export interface PortionThresholds {
   /** The subgroup that reaches its cut-off first. */
   subgroup: Subgroup;
@@ -74,22 +79,25 @@ export function isFullyEstimated(food: FoodComposition): boolean {
   return !hasUnknownAmount(food.amountsG) && food.flags.length === 0;
 }
 
-export function ratePortion(food: FoodComposition, portionG: number): PortionRating {
-  const exceededShares = listCutoffShares(food)
-    .map(({ subgroup, multiple }) => ({
-      subgroup,
-      multiple: removeFloatError((multiple * portionG) / food.refServingG),
-    }))
-    .filter(({ multiple }) => multiple >= 1);
-
-  const subgroups = exceededShares.map(({ subgroup }) => subgroup);
-  if (food.isNeverLow && !subgroups.includes('fructan')) subgroups.push('fructan');
-
-  if (exceededShares.some(({ multiple }) => multiple > HIGH_CUTOFF_MULTIPLE)) {
-    return { rating: 'high', subgroups };
+/** Returns the subgroups that are moderate or high in a portion, largest multiple of its cut-off first. */
+export function rateSubgroups(food: FoodComposition, portionG: number): SubgroupRating[] {
+  const ratings = listCutoffShares(food).flatMap<SubgroupRating>(({ subgroup, multiple }) => {
+    const portionMultiple = removeFloatError((multiple * portionG) / food.refServingG);
+    if (portionMultiple < 1) return [];
+    return { subgroup, rating: portionMultiple > HIGH_CUTOFF_MULTIPLE ? 'high' : 'moderate' };
+  });
+  if (food.isNeverLow && !ratings.some(({ subgroup }) => subgroup === 'fructan')) {
+    ratings.push({ subgroup: 'fructan', rating: 'moderate' });
   }
-  if (subgroups.length > 0) return { rating: 'moderate', subgroups };
-  return { rating: isFullyEstimated(food) ? 'low' : 'unknown', subgroups };
+  return ratings;
+}
+
+export function ratePortion(food: FoodComposition, portionG: number): PortionRating {
+  const ratings = rateSubgroups(food, portionG);
+  return {
+    rating: ratings[0]?.rating ?? (isFullyEstimated(food) ? 'low' : 'unknown'),
+    subgroups: ratings.map(({ subgroup }) => subgroup),
+  };
 }
 
 /** Returns the weights at which the rating changes, or null for a food with no known FODMAP content. */

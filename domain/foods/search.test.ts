@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { BUILTIN_FOODS } from './catalog';
-import { createFoodIndex, searchFoods, suggestFoods } from './search';
+import { BUILTIN_FOODS, findBuiltinFood } from './catalog';
+import { createFoodIndex, findMatchingAlias, searchFoods, suggestFoods } from './search';
 
 const index = createFoodIndex(BUILTIN_FOODS);
 const searchIds = (query) => searchFoods(index, query).map(({ id }) => id);
@@ -84,4 +84,15 @@ describe('suggestFoods', () => {
   it('offers nothing for unknown words', () => {
     expect(suggestIds('fresh xylophone')).toEqual([]);
   });
+});
+
+test.each([
+  ['zucchini', 'zucchini'],
+  ['courg', null],
+])('the alias of courgette that explains "%s" is %s', (query, expected) => {
+  expect(findMatchingAlias(findBuiltinFood('courgette'), query)).toBe(expected);
+});
+
+test('"GF" means gluten-free', () => {
+  expect(searchFoods(index, 'GF bread')[0].id).toBe('bread-gluten-free');
 });

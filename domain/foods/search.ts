@@ -4,7 +4,7 @@ import type { FoodIndex, IndexedFood, IndexedName } from './food-index';
 import { matchFood, MAX_LABEL_LENGTH } from './match';
 import { isNeutralTerm, isQualifierTerm } from './qualifiers';
 import { findSimilarWords } from './spelling';
-import { createTermSet, getTerm, splitWords } from './terms';
+import { createTermSet, getTerm, splitTerms, splitWords } from './terms';
 
 export { createFoodIndex, type FoodIndex } from './food-index';
 export { matchFood } from './match';
@@ -171,4 +171,14 @@ export function suggestFoods(index: FoodIndex, label: string): Food[] {
     ...nouns.flatMap((word) => rankFoods(index, [new Map([[getTerm(word), 0]])])),
   ];
   return [...new Set(foods)].slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Returns the alias that explains why `query` found the food, or null when its own name does. */
+export function findMatchingAlias(food: Food, query: string): string | null {
+  const queryTerms = splitTerms(query);
+  const matchingName = [food.name, ...food.aliases].find((name) => {
+    const nameTerms = splitTerms(name);
+    return queryTerms.every((queryTerm) => nameTerms.some((term) => term.startsWith(queryTerm)));
+  });
+  return matchingName === undefined || matchingName === food.name ? null : matchingName;
 }

@@ -3,14 +3,15 @@ import { IRREGULAR_TERMS } from '../../constants/matching/spellings';
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const WORD_PATTERN = /[\p{L}\d]+%?/gu;
 
-/** Lower-cases `text`, removes accents and apostrophes, and spells out "&". */
+/** Lower-cases `text`, removes accents and apostrophes, and spells out "&" and "GF". */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(COMBINING_MARK_PATTERN, '')
     .toLowerCase()
     .replace(/['’]/g, '')
-    .replace(/&/g, ' and ');
+    .replace(/&/g, ' and ')
+    .replace(/\bgf\b/g, 'gluten free');
 }
 
 export function splitWords(text: string): string[] {

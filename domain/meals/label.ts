@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { isFullyEstimated, ratePortion } from '../foods/rating';
+import { isFullyEstimated, rateSubgroups } from '../foods/rating';
 import { removeFloatError, sumNumbers } from '../numbers';
 import { SUBGROUPS, type Subgroup } from '../subgroups';
 import { calculateMealsLoad } from './load';
@@ -10,7 +10,7 @@ const STACKING_NON_LACTOSE_G = 0.5;
 const STACKING_LACTOSE_G = 1;
 
 export type MealLabel =
-  | { kind: 'moderate' | 'high'; subgroups: Subgroup[]; foodNames: string[] }
+  | { kind: 'moderate' | 'high'; subgroups: Subgroup[]; highSubgroups: Subgroup[] }
   | { kind: 'stacking'; windowLoadG: number; isLactose: boolean }
   | { kind: 'low' }
   | { kind: 'unknown' };
@@ -22,15 +22,15 @@ function findExceededLabel(items: readonly FoodPortion[]): MealLabel | null {
   const ratings = items.flatMap(({ food }) => {
     if (!food) return [];
     const portionsG = items.filter((item) => item.food?.id === food.id).map((item) => item.portionG);
-    return { name: food.name, ...ratePortion(food, sumNumbers(portionsG)) };
+    return rateSubgroups(food, sumNumbers(portionsG));
   });
+  if (ratings.length === 0) return null;
   const highRatings = ratings.filter(({ rating }) => rating === 'high');
-  const exceeded = [...highRatings, ...ratings.filter(({ rating }) => rating === 'moderate')];
-  if (exceeded.length === 0) return null;
+  const highSubgroups = [...new Set(highRatings.map(({ subgroup }) => subgroup))];
   return {
     kind: highRatings.length > 0 ? 'high' : 'moderate',
-    subgroups: [...new Set(exceeded.flatMap(({ subgroups }) => subgroups))],
-    foodNames: [...new Set(exceeded.map(({ name }) => name))],
+    subgroups: [...new Set([...highSubgroups, ...ratings.map(({ subgroup }) => subgroup)])],
+    highSubgroups,
   };
 }
 

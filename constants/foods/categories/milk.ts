@@ -158,9 +158,9 @@ export const MILK: FoodCategory = {
     },
     {
       id: 'sour-cream',
-      name: 'Sour cream',
+      name: 'Sour cream or crème fraîche',
       emoji: '🥣',
-      aliases: ['soured cream', 'crema', 'mexican crema', 'creme fraiche'],
+      aliases: ['sour cream', 'soured cream', 'crema', 'mexican crema', 'creme fraiche'],
       servingG: 30,
       measuresG: { tablespoon: 12, cup: 230 },
       ...fillSubgroups(NOT_IN_MILK),
