@@ -37,11 +37,17 @@ const importZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDire
   ),
 }));
 
+const DATE_FNS_INDEX = {
+  name: 'date-fns',
+  message: "Import 'date-fns/<function>': Metro bundles all 250 functions of the index.",
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android']),
   expoConfig,
   {
     rules: {
+      'no-restricted-imports': ['error', { paths: [DATE_FNS_INDEX] }],
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks toSorted.' }],
     },
   },
@@ -60,7 +66,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react', 'react-native*', 'expo*', '@expo/*', 'node:*'] },
+        { paths: [DATE_FNS_INDEX], patterns: ['react', 'react-native*', 'expo*', '@expo/*', 'node:*'] },
       ],
     },
   },

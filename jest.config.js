@@ -35,7 +35,10 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/mock-native-modules.ts'],
   testMatch: ['<rootDir>/**/*.test.tsx'],
   testPathIgnorePatterns,
-  transformIgnorePatterns,
+  // The icon font goes through the preset's asset transformer.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@mdi/font|'),
+  ),
 }));
 
 module.exports = { testTimeout: 120_000, projects: [nodeProject, ...platformProjects] };

@@ -1,7 +1,7 @@
 export { Badge, type BadgeProps } from './components/Badge';
 export { Button } from './components/Button';
 export { Callout } from './components/Callout';
-export { Card, DividedList, Divider, ListCard } from './components/Card';
+export { Card, DividedList, ListCard } from './components/Card';
 export { Chip, ChipScroller } from './components/Chip';
 export { Icon, type IconName } from './components/Icon';
 export { IconButton } from './components/IconButton';
@@ -20,7 +20,7 @@ export { TextButton } from './components/TextButton';
 export { TextCard } from './components/TextCard';
 export { FieldError, SearchField, TextField, TextInput } from './components/TextField';
 export { Tile } from './components/Tile';
-export { ToastContext, ToastOutlet, type Toast } from './components/Toast';
+export { ToastContext, type Toast } from './components/Toast';
 export { Touchable } from './components/Touchable';
 export { ThemeProvider, useTheme } from './theme/theme';
 export type { Tone } from './tokens/colors';

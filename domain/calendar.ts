@@ -1,4 +1,9 @@
-import { addDays, differenceInCalendarDays, format, formatISO, parseISO, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { z } from 'zod';
 
 /** A day without a time or zone, as `yyyy-MM-dd`. Strings of this form sort in date order. */

@@ -5,7 +5,7 @@ export function roundTo(value: number, decimalCount: number): number {
 
 /** Removes binary floating-point error before a threshold comparison, so that 0.1 + 0.2 equals 0.3. */
 export function removeFloatError(value: number): number {
-  return roundTo(value, 9);
+  return Math.round(value * 1e9) / 1e9;
 }
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {

@@ -1,4 +1,5 @@
-import { parseISO, set } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { formatRelativeDate, parseCalendarDate, type CalendarDate } from './calendar';

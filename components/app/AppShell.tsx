@@ -2,8 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } fro
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColorScheme, View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider, useTheme } from '../../design-system';
@@ -14,10 +13,10 @@ function ThemedRootView({ children }: { children: ReactNode }): ReactElement {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <View style={{ flex: 1, backgroundColor: colors.page }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
@@ -26,7 +25,7 @@ interface AppShellProps {
   children: ReactNode;
 }
 
-/** The theme, gesture, keyboard and safe-area roots. Mounting it ends the splash screen. */
+/** The theme, keyboard and safe-area roots. Mounting it ends the splash screen. */
 export function AppShell({ appearance, children }: AppShellProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   useEffect(() => hideSplashScreen(), []);

@@ -14,7 +14,7 @@ import {
   getStartStepRoute,
   PROTOCOL_ROUTE,
 } from '../../hooks/protocol/routes';
-import { useProtocolQuery, type Protocol } from '../../hooks/protocol/useProtocol';
+import { useNextStepQuery, type ProtocolStep } from '../../hooks/protocol/useProtocol';
 
 interface BannerContent {
   title: string;
@@ -28,7 +28,7 @@ function getStepRoute(step: NextStep): Href {
   return step.kind === 'startPersonalisation' ? getChangePhaseRoute('personalisation') : PROTOCOL_ROUTE;
 }
 
-function getContent({ phases, openPhase, nextStep, today }: Protocol, date: CalendarDate): BannerContent {
+function getContent({ phases, openPhase, nextStep, today }: ProtocolStep, date: CalendarDate): BannerContent {
   if (date >= today && openPhase && nextStep) {
     const detail = toSentenceNoun(describeStep(nextStep, today));
     return { title: PHASE_LABELS[openPhase.kind], detail, route: getStepRoute(nextStep) };
@@ -44,7 +44,7 @@ function getContent({ phases, openPhase, nextStep, today }: Protocol, date: Cale
 export function PhaseBanner({ date }: { date: CalendarDate }): ReactElement {
   const router = useRouter();
   const { colors } = useTheme();
-  const { data: protocol } = useProtocolQuery();
+  const { data: protocol } = useNextStepQuery();
   const bannerStyle = [styles.banner, { backgroundColor: colors.action.tint }];
   // The empty banner keeps the cards below it from moving when the content arrives.
   if (!protocol) return <View style={bannerStyle} />;

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Callout, ListCard, Section, SwitchRow, Tile } from '../../design-system';
 import type { ReminderTimes } from '../../domain/protocol/reminders';

@@ -1,48 +1,64 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { durationMs } from '../../design-system';
 
-const ACTIVATION_DISTANCE = 20;
+const ACTIVATION_DISTANCE = 16;
 const PAGE_DISTANCE = 60;
 const DRAG_RESISTANCE = 0.4;
 
 interface SwipePagerProps {
-  testID: string;
   /** -1 for a swipe to the previous page, and 1 for the next. */
   onSwipe: (direction: 1 | -1) => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Follows a sideways drag and reports a page change. Vertical drags are left to the scroll view. */
-export function SwipePager({ testID, onSwipe, style, children }: SwipePagerProps): ReactElement {
+/** Follows a sideways drag and reports a page change. Taps and vertical drags are left to other views. */
+export function SwipePager({ onSwipe, style, children }: SwipePagerProps): ReactElement {
+  const touchStart = useRef({ x: 0, y: 0 });
   const offset = useSharedValue(0);
-  const panGesture = usePanGesture({
-    testID,
-    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onUpdate: ({ translationX }) => {
-      'worklet';
-      offset.set(translationX * DRAG_RESISTANCE);
-    },
-    onDeactivate: ({ translationX }) => {
-      'worklet';
-      if (Math.abs(translationX) >= PAGE_DISTANCE) {
-        // The new page slides in from the side opposite to the drag.
-        offset.set(-offset.get());
-        scheduleOnRN(onSwipe, translationX > 0 ? -1 : 1);
-      }
-      offset.set(withTiming(0, { duration: durationMs.medium }));
-    },
-  });
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  function getDrag({ nativeEvent }: GestureResponderEvent): { x: number; y: number } {
+    return { x: nativeEvent.pageX - touchStart.current.x, y: nativeEvent.pageY - touchStart.current.y };
+  }
+
+  function recordTouchStart({ nativeEvent }: GestureResponderEvent): boolean {
+    touchStart.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+    return false;
+  }
+
+  function isSidewaysDrag(event: GestureResponderEvent): boolean {
+    const { x, y } = getDrag(event);
+    return Math.abs(x) > ACTIVATION_DISTANCE && Math.abs(x) > 2 * Math.abs(y);
+  }
+
+  function slideBack(): void {
+    offset.set(withTiming(0, { duration: durationMs.medium }));
+  }
+
+  function finishDrag(event: GestureResponderEvent): void {
+    const { x } = getDrag(event);
+    if (Math.abs(x) >= PAGE_DISTANCE) {
+      // The new page slides in from the side opposite to the drag.
+      offset.set(-x * DRAG_RESISTANCE);
+      onSwipe(x > 0 ? -1 : 1);
+    }
+    slideBack();
+  }
+
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <Animated.View style={[style, dragStyle]}>{children}</Animated.View>
-    </GestureDetector>
+    <Animated.View
+      onStartShouldSetResponderCapture={recordTouchStart}
+      onMoveShouldSetResponderCapture={isSidewaysDrag}
+      onResponderMove={(event) => offset.set(getDrag(event).x * DRAG_RESISTANCE)}
+      onResponderRelease={finishDrag}
+      onResponderTerminate={slideBack}
+      onResponderTerminationRequest={() => false}
+      style={[style, dragStyle]}
+    >
+      {children}
+    </Animated.View>
   );
 }

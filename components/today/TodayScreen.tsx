@@ -91,17 +91,10 @@ export function TodayScreen(): ReactElement {
         </>
       }
     >
-      <SwipePager
-        testID="week-pager"
-        onSwipe={(direction) => selectDate(addCalendarDays(date, 7 * direction))}
-      >
+      <SwipePager onSwipe={(direction) => selectDate(addCalendarDays(date, 7 * direction))}>
         <WeekStrip selectedDate={date} onSelectDate={selectDate} />
       </SwipePager>
-      <SwipePager
-        testID="day-pager"
-        onSwipe={(direction) => selectDate(addCalendarDays(date, direction))}
-        style={styles.day}
-      >
+      <SwipePager onSwipe={(direction) => selectDate(addCalendarDays(date, direction))} style={styles.day}>
         {date !== today && (
           <Button
             variant="text"

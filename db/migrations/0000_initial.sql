@@ -50,6 +50,7 @@ CREATE TABLE `meals` (
 CREATE INDEX `meals_local_date` ON `meals` (`local_date`);--> statement-breakpoint
 CREATE INDEX `meals_epoch_ms` ON `meals` (`epoch_ms`);--> statement-breakpoint
 CREATE UNIQUE INDEX `meals_challenge_day` ON `meals` (`challenge_day_id`) WHERE "meals"."challenge_day_id" is not null;--> statement-breakpoint
+CREATE INDEX `meals_photo` ON `meals` (`photo_path`) WHERE "meals"."photo_path" is not null;--> statement-breakpoint
 CREATE INDEX `meals_queued` ON `meals` (`epoch_ms`) WHERE "meals"."queued_input" is not null;--> statement-breakpoint
 CREATE TABLE `saved_meals` (
 	`id` text PRIMARY KEY NOT NULL,

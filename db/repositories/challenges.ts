@@ -1,7 +1,7 @@
 import { and, between, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { CalendarDate } from '../../domain/calendar';
 import type { Challenge, ChallengePlan, ChallengeStatus } from '../../domain/protocol/challenge';
-import { calculateProgress, type ChallengeProgress, type DiaryEntries } from '../../domain/protocol/progress';
+import type { DiaryEntries } from '../../domain/protocol/progress';
 import { ATTRIBUTION_WINDOW_MS } from '../../domain/symptoms/symptom';
 import type { Queries } from '../database';
 import { meals } from '../schema/meals';
@@ -23,9 +23,13 @@ export async function listChallenges(queries: Queries): Promise<Challenge[]> {
   }));
 }
 
+/** `doseDays` adds the other meals of each dose's date, which only the advice on other high foods reads. */
+export type MealScope = 'doses' | 'doseDays';
+
 /** Returns the entries that `calculateProgress` needs for every challenge. */
-export async function listEntriesAroundDoses(queries: Queries): Promise<DiaryEntries> {
+export async function listEntriesAroundDoses(queries: Queries, mealScope: MealScope): Promise<DiaryEntries> {
   const isDose = isNotNull(meals.challengeDayId);
+  const doseIds = queries.select({ id: meals.id }).from(meals).where(isDose);
   const doseDates = queries.select({ localDate: meals.localDate }).from(meals).where(isDose);
   const isNearDose = between(
     symptoms.epochMs,
@@ -39,15 +43,12 @@ export async function listEntriesAroundDoses(queries: Queries): Promise<DiaryEnt
     .crossJoin(symptoms)
     .where(and(isDose, isNearDose));
   return {
-    meals: await listMealsWhere(queries, inArray(meals.localDate, doseDates)),
+    meals: await listMealsWhere(
+      queries,
+      mealScope === 'doses' ? inArray(meals.id, doseIds) : inArray(meals.localDate, doseDates),
+    ),
     symptoms: await listSymptomsWhere(queries, inArray(symptoms.id, symptomIds)),
   };
-}
-
-/** Returns every challenge with its results as of `now`, in the order of `listChallenges`. */
-export async function listChallengeProgress(queries: Queries, now: Date): Promise<ChallengeProgress[]> {
-  const entries = await listEntriesAroundDoses(queries);
-  return (await listChallenges(queries)).map((challenge) => calculateProgress(challenge, entries, now));
 }
 
 async function findStatus(queries: Queries, challengeId: string): Promise<ChallengeStatus | null> {

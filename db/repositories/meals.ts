@@ -5,6 +5,12 @@ import type { Queries } from '../database';
 import { mealItems, meals } from '../schema/meals';
 import { toTimestampColumns } from '../timestamp-columns';
 
+type ItemRow = [mealId: string, id: string, label: string, portionG: number, foodJson: string | null];
+
+function toMealItem([, id, label, portionG, foodJson]: ItemRow): MealItem {
+  return { id, label, portionG, food: foodJson === null ? null : JSON.parse(foodJson) };
+}
+
 /** Returns the meals that match `condition`, oldest first, each with its items in order. */
 export async function listMealsWhere(queries: Queries, condition: SQL): Promise<Meal[]> {
   const mealRows = await queries
@@ -14,15 +20,16 @@ export async function listMealsWhere(queries: Queries, condition: SQL): Promise<
     .orderBy(meals.epochMs, meals.createdAt);
   if (mealRows.length === 0) return [];
 
-  const itemRows = await queries
-    .select()
+  const { mealId, id, label, portionG, food } = mealItems;
+  // Raw rows, because drizzle's mapping of each cell takes a quarter of this function's time without a JIT.
+  const itemRows = (await queries
+    .select({ mealId, id, label, portionG, food })
     .from(mealItems)
-    .where(inArray(mealItems.mealId, queries.select({ id: meals.id }).from(meals).where(condition)))
-    .orderBy(mealItems.mealId, mealItems.position);
-  const itemsByMealId = new Map<string, MealItem[]>(mealRows.map(({ id }) => [id, []]));
-  for (const { mealId, id, label, portionG, food } of itemRows) {
-    itemsByMealId.get(mealId)?.push({ id, label, portionG, food });
-  }
+    .where(inArray(mealId, queries.select({ id: meals.id }).from(meals).where(condition)))
+    .orderBy(mealId, mealItems.position)
+    .values()) as ItemRow[];
+  const itemsByMealId = new Map<string, MealItem[]>(mealRows.map((row) => [row.id, []]));
+  for (const row of itemRows) itemsByMealId.get(row[0])?.push(toMealItem(row));
 
   return mealRows.map(({ epochMs, utcOffsetMinutes, localDate, ...columns }) => ({
     ...columns,

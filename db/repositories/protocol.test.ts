@@ -14,12 +14,12 @@ import { openTestDatabase } from '../../test/support/sql-js-connection';
 import { phases } from '../schema/protocol';
 import {
   deleteChallenge,
-  listChallengeProgress,
   saveChallengeOutcome,
   saveChallengePlan,
   startChallenge,
   stopChallenge,
 } from './challenges';
+import { listChallengeProgress } from '../../test/support/challenge-progress';
 import { deleteMeal, findMeal, saveMeal } from './meals';
 import { listPhases, movePhaseStart, startPhase } from './phases';
 import { deleteSymptom, saveSymptom } from './symptoms';

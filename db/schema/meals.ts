@@ -25,6 +25,7 @@ export const meals = sqliteTable(
     index('meals_local_date').on(table.localDate),
     index('meals_epoch_ms').on(table.epochMs),
     uniqueIndex('meals_challenge_day').on(table.challengeDayId).where(isNotNull(table.challengeDayId)),
+    index('meals_photo').on(table.photoPath).where(isNotNull(table.photoPath)),
     index('meals_queued').on(table.epochMs).where(isNotNull(table.queuedInput)),
   ],
 );

@@ -15,7 +15,7 @@ export function Card({ tone, gap = 'md', style, ...props }: CardProps): ReactEle
   return <View style={[styles.card, { backgroundColor, gap: spacing[gap] }, style]} {...props} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.track }]} />;
 }

@@ -1,4 +1,6 @@
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 import { useState, type ReactElement } from 'react';
 import { Button, Row } from '../../design-system';
 import type { DateTimeDialogProps } from '../../services/date-time-picker/date-time-dialog';

@@ -1,6 +1,6 @@
 import { clampNumber, removeFloatError, roundTo } from '../numbers';
 import { createGramsFieldSchema } from '../parsing/decimal';
-import { mapSubgroups, type SubgroupAmounts } from '../subgroups';
+import { mapSubgroups, type Subgroup, type SubgroupAmounts } from '../subgroups';
 import type { FoodComposition } from './food';
 
 export const MIN_PORTION_G = 1;
@@ -15,12 +15,21 @@ export function clampPortion(portionG: number): number {
   return clampNumber(roundTo(portionG, 1), MIN_PORTION_G, MAX_PORTION_G);
 }
 
-export function calculatePortionAmounts(
-  { amountsG, refServingG }: Pick<FoodComposition, 'amountsG' | 'refServingG'>,
+type ServingAmounts = Pick<FoodComposition, 'amountsG' | 'refServingG'>;
+
+/** Returns the unrounded grams of `subgroup` in a portion, or null if the food's amount is unknown. */
+export function calculatePortionAmount(
+  food: ServingAmounts,
   portionG: number,
-): SubgroupAmounts {
+  subgroup: Subgroup,
+): number | null {
+  const amountG = food.amountsG[subgroup];
+  return amountG === null ? null : (portionG / food.refServingG) * amountG;
+}
+
+export function calculatePortionAmounts(food: ServingAmounts, portionG: number): SubgroupAmounts {
   return mapSubgroups((subgroup) => {
-    const amountG = amountsG[subgroup];
-    return amountG === null ? null : removeFloatError((portionG / refServingG) * amountG);
+    const amountG = calculatePortionAmount(food, portionG, subgroup);
+    return amountG && removeFloatError(amountG);
   });
 }

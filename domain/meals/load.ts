@@ -1,4 +1,4 @@
-import { calculatePortionAmounts } from '../foods/portion';
+import { calculatePortionAmount } from '../foods/portion';
 import { removeFloatError } from '../numbers';
 import { mapSubgroups, SUBGROUPS, type Subgroup, type SubgroupTotals } from '../subgroups';
 import type { FoodPortion } from './meal';
@@ -25,10 +25,9 @@ export function calculateLoad(items: readonly FoodPortion[]): Load {
   let uncountedItemCount = 0;
 
   for (const { food, portionG } of items) {
-    const amountsG = food && calculatePortionAmounts(food, portionG);
     let isUncounted = false;
     for (const subgroup of SUBGROUPS) {
-      const amountG = amountsG?.[subgroup] ?? null;
+      const amountG = food && calculatePortionAmount(food, portionG, subgroup);
       if (amountG === null) {
         isIncomplete[subgroup] = true;
         isUncounted = true;
@@ -54,14 +53,14 @@ export function calculateMealsLoad(meals: readonly { items: readonly FoodPortion
 export function listContributions(items: readonly FoodPortion[], subgroup: Subgroup): Contribution[] {
   const contributionsByFoodId = new Map<string, Contribution>();
   for (const { food, portionG } of items) {
-    const amountG = food && calculatePortionAmounts(food, portionG)[subgroup];
+    const amountG = food && calculatePortionAmount(food, portionG, subgroup);
     if (!food || !amountG) continue;
     const previous = contributionsByFoodId.get(food.id);
     contributionsByFoodId.set(food.id, {
       label: food.name,
       emoji: food.emoji,
       portionG: portionG + (previous?.portionG ?? 0),
-      amountG: amountG + (previous?.amountG ?? 0),
+      amountG: removeFloatError(amountG + (previous?.amountG ?? 0)),
     });
   }
   return [...contributionsByFoodId.values()].sort((first, second) => second.amountG - first.amountG);

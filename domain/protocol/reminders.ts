@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { addCalendarDays, listDates, type CalendarDate } from '../calendar';
 import type { Settings } from '../settings';
 

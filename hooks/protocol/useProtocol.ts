@@ -1,12 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { useCallback } from 'react';
-import type { Queries } from '../../db/database';
-import { listChallenges, listEntriesAroundDoses } from '../../db/repositories/challenges';
-import { listPhases } from '../../db/repositories/phases';
+import { getProtocolRecords, type ProtocolRecords } from '../../db/protocol-records';
+import type { MealScope } from '../../db/repositories/challenges';
 import { listSymptoms } from '../../db/repositories/symptoms';
-import { addCalendarDays, toCalendarDate, type CalendarDate } from '../../domain/calendar';
-import type { Challenge } from '../../domain/protocol/challenge';
+import { toCalendarDate, type CalendarDate } from '../../domain/calendar';
 import {
   compareWeeks,
   getFirstWeekRange,
@@ -15,47 +13,24 @@ import {
 } from '../../domain/protocol/elimination';
 import { getNextStep, type NextStep } from '../../domain/protocol/next-step';
 import type { Phase } from '../../domain/protocol/phase';
-import {
-  calculateProgress,
-  hasSymptomsBefore,
-  type ChallengeProgress,
-  type DiaryEntries,
-} from '../../domain/protocol/progress';
-import type { Symptom } from '../../domain/symptoms/symptom';
+import { calculateProgress, hasSymptomsBefore, type ChallengeProgress } from '../../domain/protocol/progress';
 import { useNow, useToday } from '../../providers/NowProvider';
 import { useServices } from '../../providers/services';
 import { queryKeys } from '../query-keys';
 import { useDiaryQuery } from '../useDiary';
 
-export interface Protocol {
+export interface ProtocolStep {
   today: CalendarDate;
   phases: Phase[];
   /** Null before first run has started a phase. */
   openPhase: Phase | null;
   nextStep: NextStep | null;
+}
+
+export interface Protocol extends ProtocolStep {
   challenges: ChallengeProgress[];
   /** True when a dose eaten now would have `hasPriorSymptoms`. */
   hasRecentSymptoms: boolean;
-}
-
-interface ProtocolRecords {
-  loadedAt: Date;
-  phases: Phase[];
-  challenges: Challenge[];
-  doseEntries: DiaryEntries;
-  recentSymptoms: Symptom[];
-}
-
-async function loadRecords(queries: Queries, now: Date): Promise<ProtocolRecords> {
-  const today = toCalendarDate(now);
-  const recentRange = { startDate: addCalendarDays(today, -2), endDate: addCalendarDays(today, 1) };
-  return {
-    loadedAt: now,
-    phases: await listPhases(queries),
-    challenges: await listChallenges(queries),
-    doseEntries: await listEntriesAroundDoses(queries),
-    recentSymptoms: await listSymptoms(queries, recentRange),
-  };
 }
 
 function deriveProtocol({ phases, ...records }: ProtocolRecords, now: Date): Protocol {
@@ -75,18 +50,27 @@ function deriveProtocol({ phases, ...records }: ProtocolRecords, now: Date): Pro
 }
 
 /** Derives the results again whenever `useNow` changes, because time alone turns a pending day into an ok one. */
-export function useProtocolQuery(): UseQueryResult<Protocol> {
+function useDerivedProtocol(mealScope: MealScope): UseQueryResult<Protocol> {
   const { clock, database } = useServices();
   const now = useNow();
   return useQuery({
-    queryKey: queryKeys.protocol('records'),
-    queryFn: () => database.runQuery((queries) => loadRecords(queries, clock.getNow())),
+    queryKey: queryKeys.protocol('records', mealScope),
+    queryFn: () => database.runQuery((queries) => getProtocolRecords(queries, clock.getNow(), mealScope)),
     // `now` can be a minute older than an entry that was just saved.
     select: useCallback(
       (records: ProtocolRecords) => deriveProtocol(records, max([now, records.loadedAt])),
       [now],
     ),
   });
+}
+
+export function useProtocolQuery(): UseQueryResult<Protocol> {
+  return useDerivedProtocol('doseDays');
+}
+
+/** For Today and the reminders, which reload after every write. It reads a fifth of the meals. */
+export function useNextStepQuery(): UseQueryResult<ProtocolStep> {
+  return useDerivedProtocol('doses');
 }
 
 export function useWeekComparisonQuery(startedAt: CalendarDate): UseQueryResult<WeekComparison> {

@@ -4,7 +4,7 @@ import { planReminders, type Reminder } from '../../domain/protocol/reminders';
 import { useNow } from '../../providers/NowProvider';
 import { useServices } from '../../providers/services';
 import { useShowToast } from '../../providers/ToastProvider';
-import { useProtocolQuery } from '../protocol/useProtocol';
+import { useNextStepQuery } from '../protocol/useProtocol';
 import { useSettingsQuery } from '../useSettings';
 import { useReminderPermission } from './useReminderPermission';
 
@@ -13,7 +13,7 @@ export function useReminderSync(): void {
   const { clock, reminders } = useServices();
   const showToast = useShowToast();
   const { data: settings } = useSettingsQuery();
-  const { data: protocol } = useProtocolQuery();
+  const { data: protocol } = useNextStepQuery();
   const { isGranted } = useReminderPermission();
   const timeZoneOffset = useNow().getTimezoneOffset();
 

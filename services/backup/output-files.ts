@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ByteSink } from '../../domain/backup/byte-streams';
 import type { OutputDirectory, OutputFile } from './backup-services';
 

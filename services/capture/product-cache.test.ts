@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { createLazyDatabase } from '../../db/lazy-database';
 import { buildFoodSnapshot } from '../../test/support/factories';
 import { openSqlJsConnection } from '../../test/support/sql-js-connection';

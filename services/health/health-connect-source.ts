@@ -1,5 +1,7 @@
 import type * as HealthConnect from 'react-native-health-connect';
-import { addDays, max, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { max } from 'date-fns/max';
+import { subDays } from 'date-fns/subDays';
 import { z } from 'zod';
 import { toCalendarDate, type DateRange } from '../../domain/calendar';
 import { listFlowDays } from '../../domain/health/cycle';

@@ -29,10 +29,9 @@ export const filePhotoStore: PhotoStore = {
     createPhotoDirectory();
     await getPhotoFile(path).write(bytes);
   },
+  // Unlike list(), info() creates no native object per file.
   listPaths: async () =>
-    createPhotoDirectory()
-      .list()
-      .map(({ name }) => `${PHOTO_DIRECTORY}/${name}`),
+    (createPhotoDirectory().info().files ?? []).map((name) => `${PHOTO_DIRECTORY}/${name}`),
   deletePhoto: async (path) => deleteFileIfPresent(getPhotoFile(path)),
   deleteTemporaryFile: async (uri) => deleteFileIfPresent(new File(uri)),
 };

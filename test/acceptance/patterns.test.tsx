@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { saveMeal } from '../../db/repositories/meals';
 import { updateSettings } from '../../db/repositories/settings';

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 /** Friday 8 January 2027, 19:20 in London. */
@@ -8,6 +8,7 @@ const PHONE_SIZES = [
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
 ];
+const BUSY_SELECTOR = '[aria-busy=true], [aria-label=Loading]';
 const TRANSITION_MS = 200;
 
 async function createPreview(page) {
@@ -74,7 +75,8 @@ async function createPreview(page) {
         .evaluate((element) => element.scrollIntoView({ block: 'start' })),
 
     /** Saves the current state at both sizes and in both themes, and reports serious axe violations. */
-    async captureScreen(name) {
+    async captureScreen(name, { isLoading = false } = {}) {
+      if (!isLoading) await expect(page.locator(BUSY_SELECTOR).filter({ visible: true })).toHaveCount(0);
       for (const phoneSize of [...PHONE_SIZES].reverse()) {
         await setPhoneSize(phoneSize);
         for (const colorScheme of ['dark', 'light']) {

@@ -1,9 +1,5 @@
-import {
-  listChallengeProgress,
-  saveChallengeOutcome,
-  saveChallengePlan,
-  startChallenge,
-} from '../../db/repositories/challenges';
+import { saveChallengeOutcome, saveChallengePlan, startChallenge } from '../../db/repositories/challenges';
+import { listChallengeProgress } from './challenge-progress';
 import { saveMeal } from '../../db/repositories/meals';
 import {
   challengeFormSchema,
