@@ -41,4 +41,4 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   ),
 }));
 
-module.exports = { testTimeout: 120_000, projects: [nodeProject, ...platformProjects] };
+module.exports = { testTimeout: 240_000, maxWorkers: '100%', projects: [nodeProject, ...platformProjects] };

@@ -32,7 +32,7 @@ for (const [screenName, controlNames] of Object.entries(SCREENS)) {
   test(`${screenName} is accessible in both themes`, async ({ preview, page }) => {
     await preview.openDemoDiary({ dayCount: 40 });
     for (const controlName of controlNames) await preview.pressControl(controlName);
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await preview.waitUntilLoaded();
 
     for (const colorScheme of ['light', 'dark']) {
       await preview.setColorScheme(colorScheme);

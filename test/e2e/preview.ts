@@ -24,6 +24,10 @@ async function createPreview(page) {
     await page.waitForTimeout(TRANSITION_MS);
   }
 
+  function waitUntilLoaded() {
+    return expect(page.locator(BUSY_SELECTOR).filter({ visible: true })).toHaveCount(0);
+  }
+
   async function openPath(path) {
     await page.goto(path);
     await page.getByRole('button').first().waitFor({ timeout: 120_000 });
@@ -54,6 +58,7 @@ async function createPreview(page) {
     getControl,
     listSeriousViolations,
     setColorScheme,
+    waitUntilLoaded,
     pressControl: (name) => getControl(name).click(),
     enterText: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     setConditions: (changes) =>
@@ -76,7 +81,7 @@ async function createPreview(page) {
 
     /** Saves the current state at both sizes and in both themes, and reports serious axe violations. */
     async captureScreen(name, { isLoading = false } = {}) {
-      if (!isLoading) await expect(page.locator(BUSY_SELECTOR).filter({ visible: true })).toHaveCount(0);
+      if (!isLoading) await waitUntilLoaded();
       for (const phoneSize of [...PHONE_SIZES].reverse()) {
         await setPhoneSize(phoneSize);
         for (const colorScheme of ['dark', 'light']) {
