@@ -8,6 +8,7 @@ import { ScreenStateProvider } from '../../providers/ScreenStateProvider';
 function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
   if (route.name.startsWith('(short-sheet)/')) return { headerShown: false, ...sheetOptions.short };
   if (route.name.startsWith('(tall-sheet)/')) return { headerShown: false, ...sheetOptions.tall };
+  if (route.name.startsWith('(form)/')) return { headerShown: false, ...sheetOptions.form };
   return { headerShown: false };
 }
 

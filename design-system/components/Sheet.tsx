@@ -1,6 +1,6 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../tokens/components';
 import { radius, spacing } from '../tokens/primitives';
@@ -17,10 +17,22 @@ const sharedOptions: NativeStackNavigationOptions = {
   sheetCornerRadius: radius.sheet,
 };
 
-/** Route options for a native sheet. The tall one has one detent, so its footer is always on screen. */
-export const sheetOptions: Record<'short' | 'tall', NativeStackNavigationOptions> = {
-  short: { ...sharedOptions, sheetAllowedDetents: 'fitToContents' },
-  tall: { ...sharedOptions, sheetAllowedDetents: [0.92] },
+const shortOptions: NativeStackNavigationOptions = { ...sharedOptions, sheetAllowedDetents: 'fitToContents' };
+/** A lower detent would rise with the keyboard, in addition to the footer's own movement. */
+const tallOptions: NativeStackNavigationOptions = { ...sharedOptions, sheetAllowedDetents: [1] };
+const fullScreenOptions: NativeStackNavigationOptions = {
+  presentation: 'modal',
+  animation: 'slide_from_bottom',
+};
+
+/** Android hides a swiped sheet before `usePreventRemove` runs, so a sheet with unsaved input is full screen. */
+const isFormFullScreen = Platform.OS === 'android';
+
+/** Route options. `short` is for a ShortSheet, `form` for a TallSheet with a discard guard, `tall` for the rest. */
+export const sheetOptions: Record<'short' | 'tall' | 'form', NativeStackNavigationOptions> = {
+  short: isFormFullScreen ? fullScreenOptions : shortOptions,
+  tall: tallOptions,
+  form: isFormFullScreen ? fullScreenOptions : tallOptions,
 };
 
 interface SheetProps extends ScreenBodyProps {
@@ -42,11 +54,13 @@ function SheetHeader({ title, headerRight }: Pick<SheetProps, 'title' | 'headerR
   );
 }
 
-/** The content of a short sheet route. It is as tall as its content and does not scroll. */
+/** A form with one field. It is as tall as its content and does not scroll. */
 export function ShortSheet({ children, footer, ...headerProps }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={{ paddingBottom: spacing.md + insets.bottom }}>
+    <View
+      style={{ paddingTop: isFormFullScreen ? insets.top : 0, paddingBottom: spacing.md + insets.bottom }}
+    >
       <SheetHeader {...headerProps} />
       <View>
         <Column gap="md" style={styles.shortContent}>
