@@ -26,3 +26,4 @@ export { ThemeProvider, useTheme } from './theme/theme';
 export type { Tone } from './tokens/colors';
 export { sizes } from './tokens/components';
 export { durationMs, radius, spacing } from './tokens/primitives';
+export { maxFontScale } from './tokens/typography';

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { radius, Row, spacing, Text, TextInput, useTheme } from '../../design-system';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { maxFontScale, radius, Row, spacing, Text, TextInput, useTheme } from '../../design-system';
+
+const INPUT_WIDTH = 48;
 
 interface GramsPillProps {
   label: string;
@@ -13,6 +15,7 @@ interface GramsPillProps {
 /** A compact field for a weight, at the end of a row on a card. */
 export function GramsPill({ isInvalid, ...inputProps }: GramsPillProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row
       gap="xs"
@@ -28,7 +31,7 @@ export function GramsPill({ isInvalid, ...inputProps }: GramsPillProps): ReactEl
         enterKeyHint="done"
         selectTextOnFocus
         maxLength={8}
-        style={styles.input}
+        style={[styles.input, { width: INPUT_WIDTH * Math.min(fontScale, maxFontScale.control) }]}
       />
       <Text aria-hidden variant="caption" color="secondary" isCompact>
         g
@@ -39,5 +42,5 @@ export function GramsPill({ isInvalid, ...inputProps }: GramsPillProps): ReactEl
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.pill, borderWidth: 1, paddingLeft: spacing.xs, paddingRight: spacing.md },
-  input: { width: 48, textAlign: 'right' },
+  input: { textAlign: 'right' },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { sizes } from '../tokens/components';
 import { radius, spacing } from '../tokens/primitives';
+import { maxFontScale } from '../tokens/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,6 +32,7 @@ export function Chip({
   'aria-label': accessibleName = label,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role={role}
@@ -52,7 +54,7 @@ export function Chip({
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'action' : 'primary'}
-        numberOfLines={1}
+        numberOfLines={fontScale > maxFontScale.control ? 2 : 1}
         style={[styles.label, !isSelected && styles.unselectedLabel]}
       >
         {label}

@@ -83,7 +83,8 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
       {...rowProps}
       accessory={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View and Text, Switch does not translate `aria-label` for the native control.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

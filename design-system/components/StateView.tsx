@@ -58,7 +58,7 @@ export function LoadingView(): ReactElement {
   const { colors } = useTheme();
   return (
     <Column justify="center" style={styles.container}>
-      <ActivityIndicator aria-label="Loading" color={colors.action.fill} />
+      <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.action.fill} />
     </Column>
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import {
+  AccessibilityInfo,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -38,6 +39,11 @@ export function TextInput({ label, variant = 'body', style, ...props }: TextInpu
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  // VoiceOver and TalkBack do not announce a view because it has the alert role.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <Text role="alert" variant="captionStrong" color="red">
