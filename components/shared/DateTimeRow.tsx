@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { Column, FieldError, Row, sizes, spacing, Text, Touchable } from '../../design-system';
 import {
   applyPickerDate,
@@ -13,10 +14,7 @@ import { useNow, useToday } from '../../providers/NowProvider';
 import type { DateTimeDialogProps } from '../../services/date-time-picker/date-time-dialog';
 import { DateTimeDialog } from './DateTimeDialog';
 
-interface DateTimeRowProps extends Pick<
-  DateTimeDialogProps,
-  'mode' | 'value' | 'minimumDate' | 'maximumDate'
-> {
+interface DateTimeRowProps extends Pick<DateTimeDialogProps, 'mode' | 'value' | 'maximumDate'> {
   label: string;
   valueText: string;
   error?: string;
@@ -33,6 +31,11 @@ export function DateTimeRow({
 }: DateTimeRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
+  function openDialog(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function handleConfirm(value: Date): void {
     setIsOpen(false);
     onChange(value);
@@ -42,7 +45,7 @@ export function DateTimeRow({
     <Column style={error && { paddingBottom: spacing.md }}>
       <Touchable
         aria-label={`${label}: ${valueText}`}
-        onPress={() => setIsOpen(true)}
+        onPress={openDialog}
         style={{ minHeight: sizes.listRow }}
       >
         <Row gap="sm" justify="space-between" wrap>

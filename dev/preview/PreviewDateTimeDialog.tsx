@@ -14,7 +14,7 @@ const INPUTS = {
 
 /** The browser's own date input, in place of the phone's picker. */
 export function PreviewDateTimeDialog(props: DateTimeDialogProps): ReactElement {
-  const { mode, value, minimumDate, maximumDate, onConfirm, onDismiss } = props;
+  const { mode, value, maximumDate, onConfirm, onDismiss } = props;
   const { title, type, pattern } = INPUTS[mode];
   const [text, setText] = useState(format(value, pattern));
   const pickedDate = parse(text, pattern, value);
@@ -25,7 +25,6 @@ export function PreviewDateTimeDialog(props: DateTimeDialogProps): ReactElement 
         aria-label={title}
         type={type}
         value={text}
-        min={minimumDate && format(minimumDate, pattern)}
         max={maximumDate && format(maximumDate, pattern)}
         onChange={(event) => setText(event.target.value)}
         style={{

@@ -5,7 +5,7 @@ import type { DateTimeDialogProps } from './date-time-dialog';
 /** Android has separate dialogs for a date and a time, so `datetime` shows one after the other. */
 export function AndroidDateTimeDialog(props: DateTimeDialogProps): null {
   const openDialogs = useEffectEvent(() => {
-    const { mode, value, minimumDate, maximumDate, onConfirm, onDismiss } = props;
+    const { mode, value, maximumDate, onConfirm, onDismiss } = props;
 
     function openTimeDialog(initialValue: Date): void {
       DateTimePickerAndroid.open({
@@ -14,6 +14,7 @@ export function AndroidDateTimeDialog(props: DateTimeDialogProps): null {
         is24Hour: true,
         onValueChange: (_event, date) => onConfirm(date),
         onDismiss,
+        onError: onDismiss,
       });
     }
 
@@ -21,10 +22,10 @@ export function AndroidDateTimeDialog(props: DateTimeDialogProps): null {
     DateTimePickerAndroid.open({
       mode: 'date',
       value,
-      minimumDate,
       maximumDate,
       onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : openTimeDialog(date)),
       onDismiss,
+      onError: onDismiss,
     });
   });
 

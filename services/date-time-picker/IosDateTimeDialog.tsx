@@ -17,7 +17,10 @@ export function IosDateTimeDialog({
   return (
     <Modal transparent animationType="fade" onRequestClose={onDismiss}>
       <Pressable aria-hidden onPress={onDismiss} style={[styles.scrim, { backgroundColor: colors.scrim }]} />
-      <View style={[styles.panel, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+      <View
+        onAccessibilityEscape={onDismiss}
+        style={[styles.panel, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}
+      >
         <View style={styles.buttons}>
           <Button title="Cancel" color={colors.accent} onPress={onDismiss} />
           <Button title="Done" color={colors.accent} onPress={() => onConfirm(pickedValue)} />

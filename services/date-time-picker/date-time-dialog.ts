@@ -2,7 +2,7 @@
 export interface DateTimeDialogProps {
   mode: 'date' | 'time' | 'datetime';
   value: Date;
-  minimumDate?: Date;
+  /** Android applies it to the date but not to the time, so callers validate the confirmed value. */
   maximumDate?: Date;
   /** For a platform that has no dialog of its own. */
   colors: { background: string; accent: string; scrim: string };
