@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../providers/services';
 import { queryKeys } from './query-keys';
@@ -6,11 +6,15 @@ import { queryKeys } from './query-keys';
 /** Follows the device's connection. It is undefined until the first check finishes. */
 export function useIsOnline(): boolean | undefined {
   const { network } = useServices();
-  const { data, refetch } = useQuery({
+  const queryClient = useQueryClient();
+  const { data } = useQuery({
     queryKey: queryKeys.isOnline(),
     queryFn: () => network.checkIsOnline(),
     gcTime: 0,
   });
-  useEffect(() => network.addChangeListener(() => void refetch()), [network, refetch]);
+  useEffect(
+    () => network.addChangeListener((isOnline) => queryClient.setQueryData(queryKeys.isOnline(), isOnline)),
+    [network, queryClient],
+  );
   return data;
 }

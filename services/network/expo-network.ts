@@ -1,13 +1,14 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import type { Network } from './network';
 
+function isOnlineState({ isConnected, isInternetReachable }: NetworkState): boolean {
+  return isConnected !== false && isInternetReachable !== false;
+}
+
 export const expoNetwork: Network = {
-  async checkIsOnline() {
-    const { isConnected, isInternetReachable } = await getNetworkStateAsync();
-    return isConnected !== false && isInternetReachable !== false;
-  },
+  checkIsOnline: async () => isOnlineState(await getNetworkStateAsync()),
   addChangeListener(listener) {
-    const subscription = addNetworkStateListener(listener);
+    const subscription = addNetworkStateListener((state) => listener(isOnlineState(state)));
     return () => subscription.remove();
   },
 };
