@@ -9,6 +9,7 @@ import { createFakeCaptureServices } from './fakes/capture';
 import type { FakeControls } from './fakes/controls';
 import { applyNetworkConditions } from './fakes/network-conditions';
 import { SAMPLE_PHOTO_URI } from './fakes/photo-source';
+import { decodeDataUri } from './fakes/photo-store';
 
 const SERVER_PORT = 8787;
 const IMAGE_BOUNDS = { maxWidth: 800, maxHeight: 800 };
@@ -58,7 +59,7 @@ export function createDevCaptureServices(controls: FakeControls): CaptureService
     },
     photoSource: {
       selectPhoto,
-      readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+      readBytes: async (uri) => decodeDataUri(uri),
     },
   };
 }

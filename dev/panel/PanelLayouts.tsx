@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { DevSettings, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, spacing } from '../../design-system';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton, radius, spacing } from '../../design-system';
 import { DevPanel, type DevPanelProps } from './DevPanel';
 
 const PHONE_SIZE = { width: 390, height: 844 };
@@ -14,7 +15,7 @@ interface PanelLayoutProps extends DevPanelProps {
 export function BrowserPanelLayout({ children, ...panelProps }: PanelLayoutProps): ReactElement {
   const hasPanel = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_PANEL;
   return (
-    <View style={[styles.fill, hasPanel && styles.desk]}>
+    <View style={[styles.fill, hasPanel && styles.wideLayout]}>
       <View style={hasPanel ? styles.frame : styles.fill}>{children}</View>
       {hasPanel && (
         <View style={[styles.frame, styles.panelFrame]}>
@@ -25,15 +26,26 @@ export function BrowserPanelLayout({ children, ...panelProps }: PanelLayoutProps
   );
 }
 
-/** On a phone the panel opens from the developer menu. */
+/** On a phone the panel opens from a button at the edge of the screen. */
 export function PhonePanelLayout({ children, ...panelProps }: PanelLayoutProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  useEffect(() => DevSettings.addMenuItem('Sixleaf development panel', () => setIsOpen(true)), []);
   return (
     <>
       {children}
+      <View style={styles.panelButton}>
+        <IconButton
+          icon="tune-variant"
+          label="Development panel"
+          background="card"
+          onPress={() => setIsOpen(true)}
+        />
+      </View>
       <Modal visible={isOpen} presentationStyle="pageSheet" onRequestClose={() => setIsOpen(false)}>
-        <DevPanel {...panelProps} onClose={() => setIsOpen(false)} />
+        <SafeAreaProvider>
+          <SafeAreaView style={styles.fill}>
+            <DevPanel {...panelProps} onClose={() => setIsOpen(false)} />
+          </SafeAreaView>
+        </SafeAreaProvider>
       </Modal>
     </>
   );
@@ -41,7 +53,7 @@ export function PhonePanelLayout({ children, ...panelProps }: PanelLayoutProps):
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  desk: {
+  wideLayout: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -50,5 +62,6 @@ const styles = StyleSheet.create({
     backgroundColor: '#8C887C',
   },
   frame: { ...PHONE_SIZE, maxHeight: '100%', borderRadius: radius.sheet, overflow: 'hidden' },
+  panelButton: { position: 'absolute', top: '50%', left: -spacing.md, opacity: 0.6 },
   panelFrame: { width: 320, height: 'auto' },
 });
