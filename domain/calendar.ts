@@ -51,9 +51,19 @@ export function formatCalendarDate(date: CalendarDate, pattern: string): string 
   return format(parseCalendarDate(date), pattern);
 }
 
+/** Formats as "16 Nov 2026". */
+export function formatFullDate(date: CalendarDate): string {
+  return formatCalendarDate(date, 'd MMM yyyy');
+}
+
+/** Formats as "Mon 16 Nov". */
+export function formatWeekdayDate(date: CalendarDate): string {
+  return formatCalendarDate(date, 'EEE d MMM');
+}
+
 /** Formats as "16 Nov", with the year when it differs from the year of `today`. */
 export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
-  return formatCalendarDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
+  return date.slice(0, 4) === today.slice(0, 4) ? formatCalendarDate(date, 'd MMM') : formatFullDate(date);
 }
 
 /** Formats as "Today", "Yesterday", "Tomorrow", a weekday within the last week, or a short date. */

@@ -23,3 +23,8 @@ export function formatList(words: readonly string[]): string {
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Replaces the spaces of `text` with no-break spaces. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

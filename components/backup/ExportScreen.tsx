@@ -12,10 +12,10 @@ import {
 } from '../../design-system';
 import type { DecimalSeparator } from '../../domain/backup/csv';
 import { EXPORT_PERIODS, limitToPeriod, type ExportPeriod } from '../../domain/backup/export-period';
+import { formatFullDate } from '../../domain/calendar';
 import { useDiarySummaryQuery, useExportCsv } from '../../hooks/backup/useBackup';
 import { useToday } from '../../providers/NowProvider';
 import { QueryView } from '../shared/QueryView';
-import { formatFullDate } from './format-date';
 import { ProgressScreen } from './ProgressScreen';
 import { SavedFilesScreen } from './SavedFilesScreen';
 import { SaveErrorScreen } from './SaveErrorScreen';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Button, Callout, ListCard, ListRow, Screen, Tile } from '../../design-system';
 import type { DiarySummary } from '../../domain/backup/summary';
+import { formatFullDate } from '../../domain/calendar';
 import { formatTime, getCalendarDate } from '../../domain/timestamp';
 import { useDiarySummaryQuery } from '../../hooks/backup/useBackup';
 import type { PickedBackup } from '../../hooks/backup/useRestore';
 import { useSettings } from '../../hooks/useSettings';
 import { useServices } from '../../providers/services';
 import { QueryView } from '../shared/QueryView';
-import { formatFullDate } from './format-date';
 import { SummaryTable } from './SummaryTable';
 
 interface RestoreComparisonProps {

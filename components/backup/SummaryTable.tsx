@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCard, Row, spacing, Text } from '../../design-system';
 import type { DiarySummary } from '../../domain/backup/summary';
-import { formatFullDate } from './format-date';
+import { formatFullDate } from '../../domain/calendar';
 
 interface SummaryColumn {
   /** Shown above the values when there are several columns. */
@@ -17,8 +17,14 @@ function formatNumber(count: number): string {
 const ROWS: readonly { label: string; formatValue: (summary: DiarySummary) => string }[] = [
   { label: 'Meals', formatValue: ({ mealCount }) => formatNumber(mealCount) },
   { label: 'Symptoms', formatValue: ({ symptomCount }) => formatNumber(symptomCount) },
-  { label: 'First entry', formatValue: ({ entryRange }) => formatFullDate(entryRange?.startDate) },
-  { label: 'Last entry', formatValue: ({ entryRange }) => formatFullDate(entryRange?.endDate) },
+  {
+    label: 'First entry',
+    formatValue: ({ entryRange }) => (entryRange ? formatFullDate(entryRange.startDate) : 'None'),
+  },
+  {
+    label: 'Last entry',
+    formatValue: ({ entryRange }) => (entryRange ? formatFullDate(entryRange.endDate) : 'None'),
+  },
   { label: 'Photos', formatValue: ({ photoCount }) => formatNumber(photoCount) },
   { label: 'Challenges', formatValue: ({ challengeCount }) => formatNumber(challengeCount) },
   { label: 'Tolerance notes', formatValue: ({ toleranceNoteCount }) => formatNumber(toleranceNoteCount) },
