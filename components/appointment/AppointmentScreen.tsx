@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Card, Row, Screen, Section, Text } from '../../design-system';
-import { formatCalendarDate, formatShortDate } from '../../domain/calendar';
-import { formatAmount, formatCount } from '../../domain/format';
+import { formatFullDate, formatShortDate } from '../../domain/calendar';
+import { formatAmount, formatCount, preventLineBreaks } from '../../domain/format';
 import { sumNumbers } from '../../domain/numbers';
 import { hasEntries } from '../../domain/patterns/report-days';
 import type { PatternReport, RangeDayCount } from '../../domain/patterns/report';
@@ -26,7 +26,7 @@ function PeriodCard({ report }: { report: PatternReport }): ReactElement {
     <Card accessible gap="xxs">
       <Text variant="captionStrong" color="secondary">
         {periodDays.length > 1 && `${startLabel} to `}
-        {formatCalendarDate(range.endDate, 'd MMM yyyy')}
+        {formatFullDate(range.endDate)}
       </Text>
       <Row gap="sm" align="baseline" wrap>
         <Text variant="display">{loggedDayCount}</Text>
@@ -42,8 +42,8 @@ function PeriodCard({ report }: { report: PatternReport }): ReactElement {
 }
 
 function LimitsSection({ report }: { report: PatternReport }): ReactElement {
-  const budgets = SUBGROUPS.map(
-    (subgroup) => `${getSubgroupNoun(subgroup)} ${formatAmount(report.limitsG[subgroup])}\u00A0g`,
+  const budgets = SUBGROUPS.map((subgroup) =>
+    preventLineBreaks(`${getSubgroupNoun(subgroup)} ${formatAmount(report.limitsG[subgroup])} g`),
   );
   const uncountedDayCount = report.days.filter(({ uncountedItemCount }) => uncountedItemCount > 0).length;
   const uncountedNote =

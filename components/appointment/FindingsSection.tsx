@@ -1,28 +1,42 @@
 import type { ReactElement } from 'react';
-import { Column, ListCard, Section, SectionHeader, spacing, Text } from '../../design-system';
+import { Column, ListCard, Row, Section, SectionHeader, spacing, Text } from '../../design-system';
 import {
   CLINICIAN_NOTE,
   describeFinding,
   describeUncomparedSubgroups,
   describeUnreportedDays,
+  formatSampleSize,
   formatSeverityDifference,
   getFindingLabels,
   getFindingTitle,
 } from '../../domain/patterns/finding-text';
-import { getFindingId, MIN_LOGGED_DAY_COUNT, type PatternReport } from '../../domain/patterns/report';
+import {
+  getFindingId,
+  MIN_LOGGED_DAY_COUNT,
+  type Finding,
+  type PatternReport,
+} from '../../domain/patterns/report';
 import { EvidenceBadge } from '../patterns/FindingCard';
 import { EmptyCard } from './EmptyCard';
 
 const rowStyle = { paddingVertical: spacing.md };
 
+function DifferenceRow({ finding }: { finding: Finding }): ReactElement {
+  return (
+    <Row accessible gap="sm">
+      <Text variant="caption" color="secondary" style={{ flex: 1 }}>
+        {getFindingLabels(finding).topic} {formatSampleSize(finding)}
+      </Text>
+      <Text variant="caption" color="secondary" style={{ fontVariant: ['tabular-nums'] }}>
+        {formatSeverityDifference(finding.severityDifference)}
+      </Text>
+    </Row>
+  );
+}
+
 function FindingList({ report }: { report: PatternReport }): ReactElement {
   const significantFindings = report.findings.filter(({ evidence }) => evidence === 'significant');
-  const inconclusiveDifferences = report.findings
-    .filter(({ evidence }) => evidence === 'inconclusive')
-    .map(
-      (finding) =>
-        `${getFindingLabels(finding).topic}\u00A0${formatSeverityDifference(finding.severityDifference)}`,
-    );
+  const inconclusiveFindings = report.findings.filter(({ evidence }) => evidence === 'inconclusive');
   const uncomparedNotes = describeUncomparedSubgroups(report.uncomparedSubgroups);
 
   return (
@@ -38,15 +52,12 @@ function FindingList({ report }: { report: PatternReport }): ReactElement {
           </Text>
         </Column>
       ))}
-      {inconclusiveDifferences.length > 0 && (
+      {inconclusiveFindings.length > 0 && (
         <Column gap="xs" style={rowStyle}>
-          <SectionHeader
-            title="Differences in severity"
-            accessory={<EvidenceBadge evidence="inconclusive" />}
-          />
-          <Text variant="caption" color="secondary">
-            {inconclusiveDifferences.join(' · ')}
-          </Text>
+          <SectionHeader title="Severity difference" accessory={<EvidenceBadge evidence="inconclusive" />} />
+          {inconclusiveFindings.map((finding) => (
+            <DifferenceRow key={getFindingId(finding)} finding={finding} />
+          ))}
         </Column>
       )}
       {uncomparedNotes.length > 0 && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Column, ListCard, Row, Section, spacing, Text } from '../../design-system';
 import { formatShortDate } from '../../domain/calendar';
+import { preventLineBreaks } from '../../domain/format';
 import { formatMeanSeverity } from '../../domain/patterns/finding-text';
 import { STOOL_BANDS, summarizePhases, type PhaseSummary } from '../../domain/patterns/phase-summary';
 import type { PatternReport } from '../../domain/patterns/report';
@@ -26,8 +27,8 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
 function PhaseSymptoms({ summary }: { summary: PhaseSummary }): ReactElement {
   const today = useToday();
   const { phase, loggedDayCount, symptomDayCount, symptomTypes } = summary;
-  const typeCounts = symptomTypes.map(
-    ({ type, dayCount }) => `${SYMPTOM_LABELS[type].toLowerCase()}:\u00A0${dayCount}`,
+  const typeCounts = symptomTypes.map(({ type, dayCount }) =>
+    preventLineBreaks(`${SYMPTOM_LABELS[type].toLowerCase()}: ${dayCount}`),
   );
   return (
     <Column gap="sm" style={{ paddingVertical: spacing.md }}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Badge, Column, ListCard, Row, Section, spacing, Text } from '../../design-system';
 import { formatShortDate, toCalendarDate } from '../../domain/calendar';
-import { formatPortion } from '../../domain/format';
-import { formatToleratedDose, getSubgroupTitle, getTargetLabel } from '../../domain/protocol/labels';
+import { formatPortion, preventLineBreaks } from '../../domain/format';
+import { appendToleratedDose, getSubgroupTitle, getTargetLabel } from '../../domain/protocol/labels';
 import type { ChallengeProgress, DayProgress } from '../../domain/protocol/progress';
 import type { ToleranceNote } from '../../domain/protocol/tolerance-note';
 import { useProtocolQuery } from '../../hooks/protocol/useProtocol';
@@ -16,7 +16,7 @@ const rowStyle = { paddingVertical: spacing.md };
 
 /** Formats as "125 g, 250 g · worst 1, 5". */
 function describeDoses(days: readonly DayProgress[]): string {
-  const eatenDays = days.flatMap(({ dose, result }) => (dose ? [{ ...dose, result }] : []));
+  const eatenDays = days.flatMap(({ dose, result }) => (dose?.eatenG ? [{ ...dose, result }] : []));
   if (eatenDays.length === 0) return 'No dose logged';
   const weights = eatenDays.map(({ eatenG }) => formatPortion(eatenG));
   const severities = eatenDays.map(({ maxSeverity, result }) =>
@@ -37,8 +37,8 @@ function ChallengeRow({ challenge }: { challenge: ChallengeProgress }): ReactEle
         <Badge {...getChallengeBadge(challenge)} />
       </Row>
       <Text variant="caption">
-        {formatToleratedDose(challenge)}
-        {startedAt && ` · ${formatShortDate(startedAt, today)}`}
+        {appendToleratedDose(challenge.testFood, challenge)}
+        {startedAt && ` · ${preventLineBreaks(formatShortDate(startedAt, today))}`}
       </Text>
       <Text variant="caption" color="secondary">
         {describeDoses(days)}

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, radius, Row, spacing, Text, Touchable, useTheme } from '../../design-system';
-import { formatCalendarDate } from '../../domain/calendar';
+import { formatWeekdayDate } from '../../domain/calendar';
 import {
   describeDayLoad,
   describeDayOverlay,
@@ -34,7 +34,7 @@ export function DayReadout({
   const { colors } = useTheme();
   const router = useRouter();
   const selectDate = useSelectDate();
-  const dateLabel = formatCalendarDate(day.date, 'EEE d MMM');
+  const dateLabel = formatWeekdayDate(day.date);
   const diaryValues = hasEntries(day)
     ? [describeDaySeverity(day), describeDayLoad(day, subgroup)]
     : ['Nothing logged'];

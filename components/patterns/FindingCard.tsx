@@ -47,8 +47,8 @@ export function FindingCard({ finding, onOpen }: FindingCardProps): ReactElement
           {unreportedDaysNote}
         </Text>
       )}
-      <Row gap="sm" justify="space-between">
-        <Text variant="caption" color="secondary" style={{ flex: 1 }}>
+      <Row gap="xs" justify="space-between" wrap>
+        <Text variant="caption" color="secondary">
           {CLINICIAN_NOTE}
         </Text>
         {onOpen && (

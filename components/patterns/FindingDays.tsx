@@ -1,14 +1,13 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Badge, Button, ListCard, ListRow, Section, SegmentedControl } from '../../design-system';
-import { formatCalendarDate } from '../../domain/calendar';
+import { formatWeekdayDate } from '../../domain/calendar';
 import { describeDayLoad, describeDayOverlay } from '../../domain/patterns/chart-series';
 import type { ReportDay } from '../../domain/patterns/report-days';
 import type { FindingDetails } from '../../domain/patterns/finding-details';
 import { getFindingLabels } from '../../domain/patterns/finding-text';
 import type { Finding } from '../../domain/patterns/report';
 import { MAX_SEVERITY } from '../../domain/symptoms/symptom';
-import { useSelectDate } from '../../hooks/useSelectedDate';
+import { useReturnToDay } from '../../hooks/useReturnToDay';
 
 const GROUPS = ['exposed', 'unexposed'] as const;
 const INITIAL_DAY_COUNT = 5;
@@ -26,18 +25,12 @@ export function FindingDays({
   finding: Finding;
   details: FindingDetails;
 }): ReactElement {
-  const router = useRouter();
-  const selectDate = useSelectDate();
+  const returnToDay = useReturnToDay();
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('exposed');
   const [isExpanded, setIsExpanded] = useState(false);
   const labels = getFindingLabels(finding);
   const days = details[`${group}Days`];
   const shownDays = isExpanded ? days : days.slice(0, INITIAL_DAY_COUNT);
-
-  function openDay({ date }: ReportDay): void {
-    selectDate(date);
-    router.dismissTo('/');
-  }
 
   return (
     <Section title="The days" footnote="Each shows the worst symptom within 24 hours after any of its meals.">
@@ -52,7 +45,7 @@ export function FindingDays({
         {shownDays.map((day) => (
           <ListRow
             key={day.date}
-            title={formatCalendarDate(day.date, 'EEE d MMM')}
+            title={formatWeekdayDate(day.date)}
             subtitle={describeExposure(day, finding)}
             trailing={
               day.maxSeverity === null ? (
@@ -62,7 +55,7 @@ export function FindingDays({
               )
             }
             hasChevron
-            onPress={() => openDay(day)}
+            onPress={() => returnToDay(day.date)}
           />
         ))}
         {shownDays.length < days.length && (

@@ -1,15 +1,15 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, Screen, StateView, useGoBack } from '../../design-system';
+import { Button, Screen } from '../../design-system';
 import { DEFAULT_RANGE_DAY_COUNT, getFindingId, RANGE_DAY_COUNTS } from '../../domain/patterns/report';
 import { usePatternReportQuery } from '../../hooks/patterns/usePatternReport';
 import { getNewChallengeRoute } from '../../hooks/protocol/routes';
+import { MissingRecordView } from '../shared/MissingRecordView';
 import { QueryView } from '../shared/QueryView';
 import { FindingDetailsView } from './FindingDetailsView';
 
 export function FindingScreen(): ReactElement {
   const router = useRouter();
-  const goBack = useGoBack();
   const { id, days } = useLocalSearchParams<{ id: string; days?: string }>();
   const dayCount = RANGE_DAY_COUNTS.find((value) => String(value) === days) ?? DEFAULT_RANGE_DAY_COUNT;
   const reportQuery = usePatternReportQuery(dayCount);
@@ -33,13 +33,11 @@ export function FindingScreen(): ReactElement {
           finding ? (
             <FindingDetailsView report={report} finding={finding} />
           ) : (
-            <StateView
+            <MissingRecordView
               icon="chart-timeline-variant"
               title="Nothing to compare"
               message="These days do not have enough entries for this comparison."
-            >
-              <Button label="Go back" variant="secondary" onPress={goBack} />
-            </StateView>
+            />
           )
         }
       </QueryView>

@@ -57,7 +57,7 @@ function ChallengeDayRow({
 
   const title = formatDose(dose?.eatenG || day.plannedDoseG, challenge.testFood);
   const subtitle = describeDay(challenge, day, today);
-  const badge = dose || result === 'stopped' ? getDayBadge(result) : isNext && { label: 'Next' };
+  const badge = dose || result === 'stopped' ? getDayBadge(day) : isNext && { label: 'Next' };
   return (
     <Column>
       <ListRow

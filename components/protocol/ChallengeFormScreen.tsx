@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
-import { Button, Column, Row, Screen, Text, TextButton, TextField, useGoBack } from '../../design-system';
+import { useForm, useWatch } from 'react-hook-form';
+import { Button, Column, Row, Screen, Text, TextButton, useGoBack } from '../../design-system';
 import type { ChallengePlan, ChallengeTarget } from '../../domain/protocol/challenge';
 import {
   challengeFormSchema,
@@ -20,6 +20,7 @@ import { useProtocolQuery, type Protocol } from '../../hooks/protocol/useProtoco
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../providers/services';
 import { useShowToast } from '../../providers/ToastProvider';
+import { FormTextField } from '../shared/FormFields';
 import { QueryView } from '../shared/QueryView';
 import { StartAdvice } from './StartAdvice';
 import { TargetPicker } from './TargetPicker';
@@ -33,19 +34,21 @@ function ChallengeForm({ protocol }: { protocol: Protocol }): ReactElement {
   const router = useRouter();
   const goBack = useGoBack();
   const showToast = useShowToast();
-  const planning = usePlanChallenge();
-  const starting = useStartChallenge();
+  const planMutation = usePlanChallenge();
+  const startMutation = useStartChallenge();
   const { challenges, openPhase } = protocol;
 
-  const original = challenges.find(({ id }) => id === params.challengeId);
-  const [identity] = useState(() =>
-    original?.status === 'planned' ? original : { id: generateId(), createdAt: clock.getNow().getTime() },
+  const sourceChallenge = challenges.find(({ id }) => id === params.challengeId);
+  const [planIdentity] = useState(() =>
+    sourceChallenge?.status === 'planned'
+      ? sourceChallenge
+      : { id: generateId(), createdAt: clock.getNow().getTime() },
   );
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(challengeFormSchema),
     mode: 'onChange',
-    defaultValues: original
-      ? createPlanInput(original)
+    defaultValues: sourceChallenge
+      ? createPlanInput(sourceChallenge)
       : createPresetInput(suggestTarget(challenges, params.subgroup, params.source)),
   });
   const [target, testFood, food, doses] = useWatch({
@@ -69,7 +72,7 @@ function ChallengeForm({ protocol }: { protocol: Protocol }): ReactElement {
   }
 
   function savePlan(plan: ChallengePlan): void {
-    planning.mutate(plan, {
+    planMutation.mutate(plan, {
       onSuccess: () => {
         allowLeaving();
         goBack();
@@ -87,7 +90,7 @@ function ChallengeForm({ protocol }: { protocol: Protocol }): ReactElement {
         confirmLabel: 'Change phase',
       }));
     if (!isConfirmed) return;
-    starting.mutate(plan, {
+    startMutation.mutate(plan, {
       onSuccess: () => {
         haptics.playFeedback('success');
         allowLeaving();
@@ -97,11 +100,11 @@ function ChallengeForm({ protocol }: { protocol: Protocol }): ReactElement {
   }
 
   const submitPlan = (handlePlan: (plan: ChallengePlan) => unknown): Promise<void> =>
-    handleSubmit((values) => void handlePlan(createChallengePlan(values, identity)))();
+    handleSubmit((values) => void handlePlan(createChallengePlan(values, planIdentity)))();
 
   const activeChallenge = findActiveChallenge(challenges);
-  const hasStarted = activeChallenge?.id === identity.id;
-  const isSaving = planning.isPending || starting.isPending;
+  const hasStarted = activeChallenge?.id === planIdentity.id;
+  const isSaving = planMutation.isPending || startMutation.isPending;
   return (
     <Screen
       title={TITLE}
@@ -142,20 +145,13 @@ function ChallengeForm({ protocol }: { protocol: Protocol }): ReactElement {
           <Row gap="sm" align="flex-start" style={{ alignSelf: 'stretch' }}>
             {doses.map((_, index) => (
               <Column key={index} fill>
-                <Controller
+                <FormTextField
                   control={control}
                   name={`doses.${index}`}
-                  render={({ field, fieldState }) => (
-                    <TextField
-                      label={`Day ${index + 1}`}
-                      suffix="g"
-                      inputMode="decimal"
-                      selectTextOnFocus
-                      value={field.value}
-                      error={fieldState.error?.message}
-                      onChangeText={field.onChange}
-                    />
-                  )}
+                  label={`Day ${index + 1}`}
+                  suffix="g"
+                  inputMode="decimal"
+                  selectTextOnFocus
                 />
               </Column>
             ))}

@@ -21,11 +21,11 @@ import { useProtocolQuery } from '../../hooks/protocol/useProtocol';
 import { useToday } from '../../providers/NowProvider';
 import { useServices } from '../../providers/services';
 import { useShowToast } from '../../providers/ToastProvider';
+import { MissingRecordView } from '../shared/MissingRecordView';
 import { QueryView } from '../shared/QueryView';
 import { ActiveChallengeCard } from './ActiveChallengeCard';
 import { getChallengeBadge } from './badges';
 import { ChallengeDays } from './ChallengeDays';
-import { MissingRecordView } from './MissingRecordView';
 import { ToleratedDoseCard } from './ToleratedDoseCard';
 
 function ChallengeDetails({ challenge }: { challenge: ChallengeProgress }): ReactElement {
@@ -80,7 +80,7 @@ export function ChallengeScreen(): ReactElement {
   const goBack = useGoBack();
   const showToast = useShowToast();
   const protocolQuery = useProtocolQuery();
-  const deletion = useDeleteChallenge();
+  const deleteMutation = useDeleteChallenge();
   const challenge = protocolQuery.data?.challenges.find((candidate) => candidate.id === id);
 
   async function confirmDeletion(): Promise<void> {
@@ -91,7 +91,7 @@ export function ChallengeScreen(): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deletion.mutate(id, {
+    deleteMutation.mutate(id, {
       onSuccess: () => {
         goBack();
         showToast({ message: 'Challenge deleted' });
@@ -114,7 +114,9 @@ export function ChallengeScreen(): ReactElement {
           challenge ? (
             <ChallengeDetails challenge={challenge} />
           ) : (
-            deletion.isIdle && <MissingRecordView title="This challenge has been deleted" />
+            deleteMutation.isIdle && (
+              <MissingRecordView icon="flag-outline" title="This challenge has been deleted" />
+            )
           )
         }
       </QueryView>

@@ -31,7 +31,7 @@ const TREND_DESCRIPTIONS: Record<SymptomTrend, string> = {
   lower: 'Lower than in the first week.',
   similar: 'About the same as in the first week.',
   higher: 'Higher than in the first week.',
-  unknown: `A comparison needs entries on ${MIN_COMPARED_DAY_COUNT} days of each week. “No symptoms today” counts too.`,
+  unknown: `A comparison needs entries on ${MIN_COMPARED_DAY_COUNT} days of each week.`,
 };
 
 function EliminationStepCard({ step, trend }: { step: EliminationStep; trend: SymptomTrend }): ReactElement {
@@ -58,15 +58,17 @@ function EliminationStepCard({ step, trend }: { step: EliminationStep; trend: Sy
     );
   }
 
-  const canMoveOn = step.weekNumber > MIN_ELIMINATION_WEEKS;
-  const message = canMoveOn
+  const canStartReintroduction = step.weekNumber > MIN_ELIMINATION_WEEKS;
+  const message = canStartReintroduction
     ? 'Keep logging meals and symptoms. Once your symptoms have settled, you can start reintroducing foods.'
     : 'Choose low-FODMAP foods, and log your meals and symptoms each day.';
   return (
     <StepCard step={step} message={message}>
       <Column gap="xs">
         <Button label="Log a meal" onPress={() => router.navigate('/log')} />
-        {canMoveOn && <Button label="Start reintroduction" variant="text" onPress={startReintroduction} />}
+        {canStartReintroduction && (
+          <Button label="Start reintroduction" variant="text" onPress={startReintroduction} />
+        )}
         {step.weekNumber === 1 && (
           <Button label="I started earlier" variant="text" onPress={() => router.push(PHASE_DATES_ROUTE)} />
         )}
@@ -103,7 +105,7 @@ function WeekComparisonCard({ firstWeek, recentWeek, trend }: WeekComparison): R
         <WeekFigure label="Latest week" week={recentWeek} />
       </Row>
       <Text variant="caption" color="secondary">
-        {TREND_DESCRIPTIONS[trend]}
+        {TREND_DESCRIPTIONS[trend]} A day with meals and no symptom counts as&nbsp;0.
       </Text>
     </Card>
   );

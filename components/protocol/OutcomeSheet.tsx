@@ -5,17 +5,13 @@ import { MAX_NOTES_LENGTH } from '../../domain/meals/meal';
 import { CHALLENGE_OUTCOMES, type ChallengeOutcome } from '../../domain/protocol/challenge';
 import { describeConfounders } from '../../domain/protocol/descriptions';
 import { getTargetLabel, OUTCOME_LABELS } from '../../domain/protocol/labels';
-import {
-  findLargestToleratedDose,
-  suggestOutcome,
-  type ChallengeProgress,
-} from '../../domain/protocol/progress';
+import { findToleratedDose, suggestOutcome, type ChallengeProgress } from '../../domain/protocol/progress';
 import { useSaveOutcome } from '../../hooks/protocol/useChallengeActions';
 import { useProtocolQuery } from '../../hooks/protocol/useProtocol';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../providers/services';
+import { MissingRecordView } from '../shared/MissingRecordView';
 import { QueryView } from '../shared/QueryView';
-import { MissingRecordView } from './MissingRecordView';
 import { ToleratedDoseCard } from './ToleratedDoseCard';
 
 const OUTCOME_DESCRIPTIONS: Record<ChallengeOutcome, string> = {
@@ -33,7 +29,7 @@ function OutcomeForm({ challenge }: { challenge: ChallengeProgress }): ReactElem
   const [notes, setNotes] = useState(challenge.notes);
   const allowLeaving = useDiscardGuard(outcome !== initialOutcome || notes !== challenge.notes);
   const { mutate: saveOutcome, isPending } = useSaveOutcome();
-  const isHardToRead = challenge.days.some((day) => describeConfounders(challenge, day) !== null);
+  const hasConfounders = challenge.days.some((day) => describeConfounders(challenge, day) !== null);
 
   function handleSaved(): void {
     haptics.playFeedback('success');
@@ -55,20 +51,17 @@ function OutcomeForm({ challenge }: { challenge: ChallengeProgress }): ReactElem
         />
       }
     >
-      <ToleratedDoseCard
-        challenge={challenge}
-        dose={outcome === 'not_tolerated' ? null : findLargestToleratedDose(challenge.days)}
-      />
+      <ToleratedDoseCard challenge={challenge} dose={findToleratedDose(challenge.days, outcome)} />
       {suggestedOutcome === null && (
         <Callout
           tone="neutral"
           message="The days logged are not enough for a suggestion. Choose an outcome, or close this and repeat the challenge later."
         />
       )}
-      {isHardToRead && (
+      {hasConfounders && (
         <Callout
           tone="neutral"
-          message="Other foods or earlier symptoms make some days hard to read. If you are unsure, repeat the challenge later."
+          message="Other foods, earlier symptoms or the timing of doses make some days hard to read. If you are unsure, repeat the challenge later."
         />
       )}
       <Column role="radiogroup" aria-label="Outcome" gap="sm">
@@ -108,7 +101,9 @@ export function OutcomeSheet(): ReactElement {
   const title = challenge ? 'This challenge has not finished' : 'This challenge has been deleted';
   return (
     <TallSheet title="Outcome">
-      <QueryView query={protocolQuery}>{() => <MissingRecordView title={title} />}</QueryView>
+      <QueryView query={protocolQuery}>
+        {() => <MissingRecordView icon="flag-outline" title={title} />}
+      </QueryView>
     </TallSheet>
   );
 }

@@ -1,11 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button, ListCard, TallSheet, Text, useGoBack } from '../../design-system';
-import {
-  formatCalendarDate,
-  parseCalendarDate,
-  toCalendarDate,
-  type CalendarDate,
-} from '../../domain/calendar';
+import { formatFullDate, parseCalendarDate, toCalendarDate, type CalendarDate } from '../../domain/calendar';
 import { describeStartDateError } from '../../domain/protocol/descriptions';
 import { getLatestStartDate, PHASE_LABELS, type Phase } from '../../domain/protocol/phase';
 import { useMovePhaseStart } from '../../hooks/protocol/usePhaseActions';
@@ -35,7 +30,7 @@ function StartDateRow({ phase, previousPhase, today }: StartDateRowProps): React
       label={PHASE_LABELS[phase.kind]}
       mode="date"
       value={parseCalendarDate(phase.startedAt)}
-      valueText={formatCalendarDate(phase.startedAt, 'd MMM yyyy')}
+      valueText={formatFullDate(phase.startedAt)}
       maximumDate={parseCalendarDate(latestDate)}
       error={error}
       onChange={(date) => changeStartDate(toCalendarDate(date))}

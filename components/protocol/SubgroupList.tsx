@@ -5,7 +5,7 @@ import { Badge, Button, ListCard, ListRow, Section, Text, Tile } from '../../des
 import { FRUCTAN_SOURCES } from '../../domain/protocol/challenge';
 import { getPreset } from '../../domain/protocol/challenge-form';
 import {
-  formatToleratedDose,
+  appendToleratedDose,
   FRUCTAN_SOURCE_LABELS,
   getSubgroupTitle,
   OUTCOME_LABELS,
@@ -47,7 +47,9 @@ function SubgroupRow({
   const challenge = isFructan
     ? activeChallenge
     : (activeChallenge ?? findResult(challenges, target) ?? challenges.at(-1));
-  const foodText = challenge?.outcome ? formatToleratedDose(challenge) : challenge?.testFood;
+  const foodText = challenge?.outcome
+    ? appendToleratedDose(challenge.testFood, challenge)
+    : challenge?.testFood;
 
   return (
     <ListRow

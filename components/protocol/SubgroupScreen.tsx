@@ -3,18 +3,17 @@ import type { ReactElement } from 'react';
 import { CHALLENGE_PRESETS, type ChallengePreset } from '../../constants/challenge-presets';
 import { Badge, Button, ListCard, ListRow, Screen, Section, Text, Tile } from '../../design-system';
 import { formatShortDate } from '../../domain/calendar';
-import { formatPortion } from '../../domain/format';
 import { isSameTarget } from '../../domain/protocol/challenge';
-import { FRUCTAN_SOURCE_LABELS, getSubgroupTitle } from '../../domain/protocol/labels';
+import { appendToleratedDose, FRUCTAN_SOURCE_LABELS, getSubgroupTitle } from '../../domain/protocol/labels';
 import type { ChallengeProgress } from '../../domain/protocol/progress';
 import { subgroupSchema, type Subgroup } from '../../domain/subgroups';
 import { getChallengeRoute, getNewChallengeRoute } from '../../hooks/protocol/routes';
 import { useProtocolQuery, type Protocol } from '../../hooks/protocol/useProtocol';
 import { useToday } from '../../providers/NowProvider';
+import { MissingRecordView } from '../shared/MissingRecordView';
 import { QueryView } from '../shared/QueryView';
 import { getChallengeBadge } from './badges';
 import { BudgetOffers } from './BudgetOffers';
-import { MissingRecordView } from './MissingRecordView';
 import { ToleranceNotes } from './ToleranceNotes';
 
 const SUBGROUP_INTRODUCTIONS: Record<Subgroup, string> = {
@@ -34,16 +33,14 @@ function formatDoseSequence(dosesG: readonly number[]): string {
 function ChallengeRow({ challenge }: { challenge: ChallengeProgress }): ReactElement {
   const router = useRouter();
   const today = useToday();
-  const { id, testFood, food, startedAt, days, outcome, toleratedDose } = challenge;
-  const doseText = outcome && toleratedDose ? ` · up to ${formatPortion(toleratedDose.eatenG)}` : '';
+  const { id, testFood, food, startedAt, days, outcome } = challenge;
+  const summary = startedAt
+    ? formatShortDate(startedAt, today)
+    : formatDoseSequence(days.map((day) => day.plannedDoseG));
   return (
     <ListRow
       title={testFood}
-      subtitle={
-        startedAt
-          ? formatShortDate(startedAt, today) + doseText
-          : formatDoseSequence(days.map((day) => day.plannedDoseG))
-      }
+      subtitle={outcome ? appendToleratedDose(summary, challenge) : summary}
       leading={food ? <Tile emoji={food.emoji} /> : <Tile icon="silverware-fork-knife" />}
       trailing={<Badge {...getChallengeBadge(challenge)} />}
       onPress={() => router.push(getChallengeRoute(id))}
@@ -109,7 +106,7 @@ export function SubgroupScreen(): ReactElement {
   if (!subgroup) {
     return (
       <Screen title="Challenges">
-        <MissingRecordView title="There is no such subgroup" />
+        <MissingRecordView icon="flag-outline" title="There is no such subgroup" />
       </Screen>
     );
   }

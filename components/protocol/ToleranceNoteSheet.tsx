@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Button, Chip, IconButton, Row, Section, TallSheet, TextField, useGoBack } from '../../design-system';
+import { Button, Chip, IconButton, Row, Section, TallSheet, useGoBack } from '../../design-system';
 import { MAX_NOTES_LENGTH } from '../../domain/meals/meal';
 import { toleranceNoteFormSchema, type ToleranceNote } from '../../domain/protocol/tolerance-note';
 import { SUBGROUP_LABELS, SUBGROUPS, subgroupSchema } from '../../domain/subgroups';
@@ -14,6 +14,7 @@ import {
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../providers/services';
 import { useShowToast } from '../../providers/ToastProvider';
+import { FormTextField } from '../shared/FormFields';
 import { QueryView } from '../shared/QueryView';
 
 const TITLE = 'Tolerance note';
@@ -39,7 +40,6 @@ function ToleranceNoteForm({ notes }: { notes: readonly ToleranceNote[] }): Reac
     resolver: zodResolver(toleranceNoteFormSchema),
     defaultValues: { subgroup: initialNote.subgroup, text: initialNote.text },
   });
-  const { field: textField } = useController({ control, name: 'text' });
   const { field: subgroupField } = useController({ control, name: 'subgroup' });
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const isNew = initialNote.id !== params.id;
@@ -72,15 +72,14 @@ function ToleranceNoteForm({ notes }: { notes: readonly ToleranceNote[] }): Reac
       }
       footer={<Button label="Save note" isLoading={isPending} onPress={submitNote} />}
     >
-      <TextField
+      <FormTextField
+        control={control}
+        name="text"
         label="Note"
         placeholder="Half a glass of milk is fine with a meal"
         multiline
         autoFocus={isNew}
         maxLength={MAX_NOTES_LENGTH}
-        value={textField.value}
-        error={formState.errors.text?.message}
-        onChangeText={textField.onChange}
       />
       <Section title="About">
         <Row role="radiogroup" aria-label="Subgroup" gap="sm" wrap>

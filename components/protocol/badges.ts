@@ -1,7 +1,7 @@
 import type { BadgeProps, Tone } from '../../design-system';
 import type { ChallengeOutcome } from '../../domain/protocol/challenge';
 import { DAY_RESULT_LABELS, OUTCOME_LABELS, STATUS_LABELS } from '../../domain/protocol/labels';
-import type { ChallengeProgress, DayResult } from '../../domain/protocol/progress';
+import type { ChallengeProgress, DayProgress, DayResult } from '../../domain/protocol/progress';
 
 const OUTCOME_TONES: Record<ChallengeOutcome, Tone> = {
   tolerated: 'green',
@@ -25,6 +25,7 @@ export function getChallengeBadge({ outcome, status }: ChallengeProgress): Badge
   return { label: STATUS_LABELS[status], tone: status === 'active' ? 'action' : 'neutral' };
 }
 
-export function getDayBadge(result: DayResult): BadgeProps {
+export function getDayBadge({ dose, result }: DayProgress): BadgeProps {
+  if (dose?.eatenG === 0) return { label: 'Not counted', tone: 'neutral' };
   return { label: DAY_RESULT_LABELS[result], tone: DAY_RESULT_TONES[result] };
 }

@@ -59,12 +59,14 @@ export function createLoadSeries(
   const mealDays = days.filter(({ meals }) => meals.length > 0);
   const highestG = Math.max(0, ...mealDays.map(({ loadG }) => loadG[subgroup]));
   const aboveCount = mealDays.filter((day) => classifyLoad(day, subgroup, limitG)).length;
+  const unknownCount = mealDays.filter((day) => classifyLoad(day, subgroup, limitG) === null).length;
+  const unknownText = unknownCount > 0 ? ` Unknown on ${formatCount(unknownCount, 'day')}.` : '';
   const label = SUBGROUP_LABELS[subgroup];
   return {
     caption: `${label} · budget ${formatAmount(limitG)} g`,
     summary:
       `${label} by day. Above the ${formatAmount(limitG)} g budget on ${aboveCount} of ` +
-      `${formatCount(mealDays.length, 'day')} with meals. Highest ${formatAmount(highestG)} g.`,
+      `${formatCount(mealDays.length, 'day')} with meals.${unknownText} Highest ${formatAmount(highestG)} g.`,
     values: days.map(({ meals, loadG }) => (meals.length > 0 ? loadG[subgroup] : null)),
     minimum: 0,
     maximum: Math.min(Math.max(highestG, limitG * 1.25), limitG * MAX_AXIS_LIMIT_MULTIPLE),

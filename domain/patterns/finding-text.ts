@@ -1,4 +1,4 @@
-import { formatCount, formatList } from '../format';
+import { formatCount, formatList, preventLineBreaks } from '../format';
 import { roundTo } from '../numbers';
 import { PHASE_LABELS } from '../protocol/phase';
 import type { HealthType } from '../settings';
@@ -91,12 +91,17 @@ export function formatSeverityDifference(difference: number): string {
   return `${difference > 0 ? '+' : '−'}${magnitude}`;
 }
 
+/** Formats the number of exposed days as "(n=9 days)". */
+export function formatSampleSize({ exposed }: Finding): string {
+  return preventLineBreaks(`(n=${exposed.dates.length} days)`);
+}
+
 export function describeFinding(finding: Finding): string {
   const magnitude = formatMeanSeverity(Math.abs(finding.severityDifference));
   const direction = finding.severityDifference > 0 ? 'higher' : 'lower';
   const change = Number(magnitude) === 0 ? 'no higher or lower' : `${magnitude} ${direction}`;
   const { condition } = getFindingLabels(finding);
-  return `Average severity was ${change} ${condition} (n=${finding.exposed.dates.length} days).`;
+  return `Average severity was ${change} ${condition} ${formatSampleSize(finding)}.`;
 }
 
 /** Returns null when every compared day has a logged symptom. */
@@ -112,7 +117,10 @@ const UNCOMPARED_TEMPLATES: [UncomparedSubgroup['reason'], (names: string) => st
     'mostlyAbove',
     (names) => `Nearly every day was above budget for ${names}, so there is nothing to compare.`,
   ],
-  ['mostlyWithin', (names) => `Fewer than ${MIN_GROUP_DAY_COUNT} days were above budget for ${names}.`],
+  [
+    'mostlyWithin',
+    (names) => `Fewer than ${MIN_GROUP_DAY_COUNT} days are known to be above budget for ${names}.`,
+  ],
   ['tooFewDays', (names) => `Too few days have fully counted meals to compare ${names}.`],
 ];
 

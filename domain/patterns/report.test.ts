@@ -83,7 +83,7 @@ describe('findings', () => {
     [[], 'no higher or lower'],
   ])('state the direction of the difference %#', (symptoms, expectedChange) => {
     expect(describeFinding(createReport(WEEK_OF_MEALS, symptoms).findings[0])).toBe(
-      `Average severity was ${expectedChange} on days with fructan load above budget (n=3 days).`,
+      `Average severity was ${expectedChange} on days with fructan load above budget (n=3\u00a0days).`,
     );
   });
 
@@ -108,6 +108,11 @@ describe('the chart', () => {
 
   test('has no severity for a day whose 24 hours are running without a symptom', () => {
     expect(createSeveritySeries(createReport([buildLunch(14, RICE)]).days).values.at(-1)).toBeNull();
+  });
+
+  test('names the days of unknown load in its text summary', () => {
+    const { days } = createReport([buildLunch(1, RICE), buildLunch(2, null)]);
+    expect(createLoadSeries(days, 'fructan', 0.3).summary).toContain('Unknown on 1 day.');
   });
 
   test('has no load for a day with only a symptom', () => {

@@ -33,6 +33,11 @@ test.each([
     { meals: [createTestDose(1), createTestDose(2, { hour: -48 })] },
   ],
   [
+    'Hard to read: the next dose was less than 24 hours later.',
+    { meals: [createTestDose(2), createTestDose(3, { hour: 66 })], symptoms: [createTestSymptom(68, 6)] },
+  ],
+  [null, { meals: [createTestDose(2), createTestDose(3, { hour: 66 })] }],
+  [
     'This meal no longer has the test food, so it does not count as a dose.',
     { meals: [createTestDose(2, { food: ONION })] },
   ],

@@ -1,5 +1,5 @@
 import { addCalendarDays, formatRelativeDate, formatShortDate, type CalendarDate } from '../calendar';
-import { formatAmount, formatList } from '../format';
+import { formatAmount, formatList, preventLineBreaks } from '../format';
 import { getSubgroupNoun } from '../subgroups';
 import { formatTime, getCalendarDate } from '../timestamp';
 import { MAX_ELIMINATION_WEEKS, MIN_ELIMINATION_WEEKS } from './elimination';
@@ -13,7 +13,9 @@ const MAX_NAMED_FOOD_COUNT = 3;
 /** Formats a date from today on as "today", "tomorrow" or "on 16 Nov". */
 export function formatUpcomingDate(date: CalendarDate, today: CalendarDate): string {
   const isNear = date <= addCalendarDays(today, 1);
-  return isNear ? formatRelativeDate(date, today).toLowerCase() : `on ${formatShortDate(date, today)}`;
+  return isNear
+    ? formatRelativeDate(date, today).toLowerCase()
+    : `on ${preventLineBreaks(formatShortDate(date, today))}`;
 }
 
 /** Formats as "tomorrow at 8:05". */
@@ -27,7 +29,7 @@ export function formatDoseWithAmount(
   { eatenG, amountG }: Dose,
   { testFood, subgroup }: ChallengeProgress,
 ): string {
-  const amountText = amountG ? ` (about ${formatAmount(amountG)} g ${getSubgroupNoun(subgroup)})` : '';
+  const amountText = amountG ? ` (about ${formatAmount(amountG)}\u00a0g ${getSubgroupNoun(subgroup)})` : '';
   return formatDose(eatenG, testFood) + amountText;
 }
 
@@ -86,7 +88,7 @@ function formatFoodNames(labels: readonly string[]): string {
 /** Returns a sentence about what makes the day's result hard to read, or null if nothing does. */
 export function describeConfounders(
   { days }: ChallengeProgress,
-  { dose, dayNumber }: DayProgress,
+  { dose, dayNumber, result }: DayProgress,
 ): string | null {
   if (!dose) return null;
   if (dose.eatenG === 0) return 'This meal no longer has the test food, so it does not count as a dose.';
@@ -94,10 +96,18 @@ export function describeConfounders(
   const isOutOfOrder = days.some(
     (other) => other.dayNumber < dayNumber && other.dose && other.dose.eatenAt.epochMs > dose.eatenAt.epochMs,
   );
+  const resultTimeMs = getResultTime(dose).epochMs;
+  const hasLaterDoseInWindow = days.some(
+    (other) =>
+      other.dose &&
+      other.dose.eatenAt.epochMs > dose.eatenAt.epochMs &&
+      other.dose.eatenAt.epochMs < resultTimeMs,
+  );
   const reasons = [
     dose.hasPriorSymptoms && 'you had symptoms in the 24 hours before',
     dose.otherHighFoods.length > 0 &&
       `that day had other high foods (${formatFoodNames(dose.otherHighFoods)})`,
+    result === 'symptoms' && hasLaterDoseInWindow && 'the next dose was less than 24 hours later',
     isOutOfOrder && 'its time is before an earlier day’s dose',
   ].filter((reason) => reason !== false);
   return reasons.length > 0 ? `Hard to read: ${formatList(reasons)}.` : null;

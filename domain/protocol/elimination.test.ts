@@ -1,8 +1,13 @@
-import { createTestSymptom } from '../../test/support/protocol-fixtures';
+import { createTestMeal, createTestSymptom } from '../../test/support/protocol-fixtures';
 import { compareWeeks, getRecentWeekRange, getWeekNumber } from './elimination';
 
-function createDailySymptoms(severities) {
-  return severities.map((severity, index) => createTestSymptom(index * 24, severity));
+const TODAY = '2026-06-21';
+
+function createWeekEntries(severities) {
+  return {
+    meals: [],
+    symptoms: severities.map((severity, index) => createTestSymptom(index * 24, severity)),
+  };
 }
 
 test.each([
@@ -24,7 +29,20 @@ test.each([
 
 test('a week averages the daily maxima of the logged days only', () => {
   const symptoms = [createTestSymptom(0, 2), createTestSymptom(1, 6), createTestSymptom(72, 3)];
-  expect(compareWeeks(symptoms, null).firstWeek).toEqual({ meanSeverity: 4.5, loggedDayCount: 2 });
+  expect(compareWeeks({ meals: [], symptoms }, null, TODAY).firstWeek).toEqual({
+    meanSeverity: 4.5,
+    loggedDayCount: 2,
+  });
+});
+
+test('a past day with a meal and no symptom counts as 0', () => {
+  const entries = { meals: [createTestMeal('lunch', { hour: 24 })], symptoms: [createTestSymptom(0, 6)] };
+  expect(compareWeeks(entries, null, TODAY).firstWeek).toEqual({ meanSeverity: 3, loggedDayCount: 2 });
+});
+
+test('today does not count until it has a symptom entry', () => {
+  const entries = { meals: [createTestMeal('breakfast')], symptoms: [] };
+  expect(compareWeeks(entries, null, '2026-06-15').firstWeek.meanSeverity).toBeNull();
 });
 
 test.each([
@@ -34,5 +52,7 @@ test.each([
   [[0, 0], 'unknown'],
   [[], 'unknown'],
 ])('recent severities %j against a first week of 5 are %s', (severities, expected) => {
-  expect(compareWeeks(createDailySymptoms([5, 5, 5]), createDailySymptoms(severities)).trend).toBe(expected);
+  expect(compareWeeks(createWeekEntries([5, 5, 5]), createWeekEntries(severities), TODAY).trend).toBe(
+    expected,
+  );
 });

@@ -1,8 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
 import { addCalendarDays, countDaysBetween, type CalendarDate, type DateRange } from '../calendar';
 import { roundTo, sumNumbers } from '../numbers';
-import { getMaxSeverity, type Symptom } from '../symptoms/symptom';
+import { getMaxSeverity } from '../symptoms/symptom';
 import { getCalendarDate } from '../timestamp';
+import type { DiaryEntries } from './progress';
 
 export const MIN_ELIMINATION_WEEKS = 2;
 export const MAX_ELIMINATION_WEEKS = 6;
@@ -13,7 +14,7 @@ export const MIN_COMPARED_DAY_COUNT = 3;
 const MIN_SEVERITY_CHANGE = 1;
 
 export interface WeekSeverity {
-  /** The mean of each logged day's maximum, to one decimal. Null when no day has a symptom entry. */
+  /** The mean of each logged day's maximum, to one decimal. Null when no day is logged. */
   meanSeverity: number | null;
   loggedDayCount: number;
 }
@@ -42,8 +43,11 @@ export function getRecentWeekRange(startedAt: CalendarDate, today: CalendarDate)
   return dayCount > 0 ? { startDate: addCalendarDays(today, 1 - dayCount), endDate: today } : null;
 }
 
-function calculateWeekSeverity(symptoms: readonly Symptom[]): WeekSeverity {
-  const dates = [...new Set(symptoms.map(({ occurredAt }) => getCalendarDate(occurredAt)))];
+/** A day before `today` with meals and no symptom counts as 0, because many users log only their symptomatic days. */
+function calculateWeekSeverity({ meals, symptoms }: DiaryEntries, today: CalendarDate): WeekSeverity {
+  const mealDates = meals.map(({ eatenAt }) => getCalendarDate(eatenAt)).filter((date) => date < today);
+  const symptomDates = symptoms.map(({ occurredAt }) => getCalendarDate(occurredAt));
+  const dates = [...new Set([...mealDates, ...symptomDates])];
   const dailyMaxima = dates.map(
     (date) => getMaxSeverity(symptoms.filter(({ occurredAt }) => getCalendarDate(occurredAt) === date)) ?? 0,
   );
@@ -63,10 +67,11 @@ function getTrend(firstWeek: WeekSeverity, recentWeek: WeekSeverity | null): Sym
 }
 
 export function compareWeeks(
-  firstWeekSymptoms: readonly Symptom[],
-  recentWeekSymptoms: readonly Symptom[] | null,
+  firstWeekEntries: DiaryEntries,
+  recentWeekEntries: DiaryEntries | null,
+  today: CalendarDate,
 ): WeekComparison {
-  const firstWeek = calculateWeekSeverity(firstWeekSymptoms);
-  const recentWeek = recentWeekSymptoms && calculateWeekSeverity(recentWeekSymptoms);
+  const firstWeek = calculateWeekSeverity(firstWeekEntries, today);
+  const recentWeek = recentWeekEntries && calculateWeekSeverity(recentWeekEntries, today);
   return { firstWeek, recentWeek, trend: getTrend(firstWeek, recentWeek) };
 }

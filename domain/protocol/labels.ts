@@ -1,4 +1,4 @@
-import { formatPortion } from '../format';
+import { formatPortion, preventLineBreaks } from '../format';
 import { SUBGROUP_LABELS, type Subgroup } from '../subgroups';
 import type { ChallengeOutcome, ChallengeStatus, ChallengeTarget, FructanSource } from './challenge';
 import type { ChallengeProgress, DayResult } from './progress';
@@ -46,10 +46,11 @@ export function toSentenceNoun(name: string): string {
 
 /** Formats as "250 g milk". */
 export function formatDose(doseG: number, testFood: string): string {
-  return `${formatPortion(doseG)} ${toSentenceNoun(testFood)}`;
+  return `${preventLineBreaks(formatPortion(doseG))} ${toSentenceNoun(testFood)}`;
 }
 
-/** Formats as "Mango · up to 150 g", or as the food alone when no dose was tolerated. */
-export function formatToleratedDose({ testFood, toleratedDose }: ChallengeProgress): string {
-  return toleratedDose ? `${testFood} · up to ${formatPortion(toleratedDose.eatenG)}` : testFood;
+/** Formats as "Mango · up to 150 g" for the `prefix` "Mango", or returns `prefix` when no dose was tolerated. */
+export function appendToleratedDose(prefix: string, { toleratedDose }: ChallengeProgress): string {
+  if (!toleratedDose) return prefix;
+  return `${prefix} · ${preventLineBreaks(`up to ${formatPortion(toleratedDose.eatenG)}`)}`;
 }

@@ -104,6 +104,10 @@ describe('the tolerated dose', () => {
     expect(createTestProgress({ meals: [createTestDose(1, { food: ONION })] }).toleratedDose).toBeNull();
   });
 
+  test('is below the largest dose for the outcome partial, even when every day is ok', () => {
+    expect(createTestProgress({ meals: ALL_DOSES, outcome: 'partial' }).toleratedDose.eatenG).toBe(200);
+  });
+
   test('is null for the outcome not_tolerated', () => {
     expect(createTestProgress({ meals: ALL_DOSES, outcome: 'not_tolerated' }).toleratedDose).toBeNull();
   });

@@ -35,7 +35,7 @@ export interface DayProgress extends ChallengeDay {
 
 export interface ChallengeProgress extends Challenge {
   days: DayProgress[];
-  /** The largest `ok` dose below every dose with symptoms. Always null for the outcome `not_tolerated`. */
+  /** The result of `findToleratedDose` for the recorded outcome. */
   toleratedDose: Dose | null;
   /** True for an active challenge in which every day has its result. */
   needsOutcome: boolean;
@@ -104,16 +104,28 @@ function listDoses(days: readonly DayProgress[], result: DayResult): Dose[] {
   return days.flatMap((day) => (day.result === result && day.dose && day.dose.eatenG > 0 ? [day.dose] : []));
 }
 
-export function findLargestToleratedDose(days: readonly DayProgress[]): Dose | null {
-  const symptomsFromG = Math.min(...listDoses(days, 'symptoms').map(({ eatenG }) => eatenG));
-  const toleratedDoses = listDoses(days, 'ok').filter(({ eatenG }) => eatenG < symptomsFromG);
+/**
+ * Returns the largest `ok` dose below every dose with symptoms. The user's `outcome` can only lower it:
+ * `partial` excludes the largest dose eaten, and `not_tolerated` excludes every dose.
+ */
+export function findToleratedDose(
+  days: readonly DayProgress[],
+  outcome: ChallengeOutcome | null,
+): Dose | null {
+  if (outcome === 'not_tolerated') return null;
+  const largestEatenG = Math.max(...days.map(({ dose }) => dose?.eatenG ?? 0));
+  const upperBoundG = Math.min(
+    outcome === 'partial' ? largestEatenG : Infinity,
+    ...listDoses(days, 'symptoms').map(({ eatenG }) => eatenG),
+  );
+  const toleratedDoses = listDoses(days, 'ok').filter(({ eatenG }) => eatenG < upperBoundG);
   return toleratedDoses.sort((first, second) => second.eatenG - first.eatenG)[0] ?? null;
 }
 
 /** Returns null when the days support no outcome, as for a challenge stopped early without symptoms. */
 export function suggestOutcome(days: readonly DayProgress[]): ChallengeOutcome | null {
   if (listDoses(days, 'symptoms').length > 0) {
-    return findLargestToleratedDose(days) ? 'partial' : 'not_tolerated';
+    return findToleratedDose(days, null) ? 'partial' : 'not_tolerated';
   }
   return listDoses(days, 'ok').length === days.length ? 'tolerated' : null;
 }
@@ -127,7 +139,7 @@ export function calculateProgress(challenge: Challenge, entries: DiaryEntries, n
   return {
     ...challenge,
     days,
-    toleratedDose: challenge.outcome === 'not_tolerated' ? null : findLargestToleratedDose(days),
+    toleratedDose: findToleratedDose(days, challenge.outcome),
     needsOutcome: challenge.status === 'active' && days.every(({ result }) => result !== 'pending'),
   };
 }

@@ -62,7 +62,7 @@ export function suggestTarget(
   subgroup?: string,
   fructanSource?: string,
 ): ChallengeTarget {
-  const isClaimed = (target: ChallengeTarget): boolean =>
+  const hasCurrentChallenge = (target: ChallengeTarget): boolean =>
     challenges.some(
       (challenge) =>
         isSameTarget(challenge, target) && (challenge.status !== 'stopped' || hasOutcome(challenge)),
@@ -71,7 +71,7 @@ export function suggestTarget(
   const candidates = subgroupTargets.length > 0 ? subgroupTargets : CHALLENGE_PRESETS;
   return (
     subgroupTargets.find((target) => target.fructanSource === fructanSource) ??
-    candidates.find((target) => !isClaimed(target)) ??
+    candidates.find((target) => !hasCurrentChallenge(target)) ??
     subgroupTargets[0] ?? { subgroup: 'lactose', fructanSource: null }
   );
 }

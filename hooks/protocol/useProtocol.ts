@@ -3,8 +3,9 @@ import { max } from 'date-fns/max';
 import { useCallback } from 'react';
 import { getProtocolRecords, type ProtocolRecords } from '../../db/protocol-records';
 import type { MealScope } from '../../db/repositories/challenges';
+import { listMeals } from '../../db/repositories/meals';
 import { listSymptoms } from '../../db/repositories/symptoms';
-import { toCalendarDate, type CalendarDate } from '../../domain/calendar';
+import { toCalendarDate, type CalendarDate, type DateRange } from '../../domain/calendar';
 import {
   compareWeeks,
   getFirstWeekRange,
@@ -13,7 +14,12 @@ import {
 } from '../../domain/protocol/elimination';
 import { getNextStep, type NextStep } from '../../domain/protocol/next-step';
 import type { Phase } from '../../domain/protocol/phase';
-import { calculateProgress, hasSymptomsBefore, type ChallengeProgress } from '../../domain/protocol/progress';
+import {
+  calculateProgress,
+  hasSymptomsBefore,
+  type ChallengeProgress,
+  type DiaryEntries,
+} from '../../domain/protocol/progress';
 import { useNow, useToday } from '../../providers/NowProvider';
 import { useServices } from '../../providers/services';
 import { queryKeys } from '../query-keys';
@@ -76,10 +82,15 @@ export function useNextStepQuery(): UseQueryResult<ProtocolStep> {
 export function useWeekComparisonQuery(startedAt: CalendarDate): UseQueryResult<WeekComparison> {
   const today = useToday();
   return useDiaryQuery(queryKeys.protocol('weekComparison', startedAt, today), async (queries) => {
+    const listEntries = async (range: DateRange): Promise<DiaryEntries> => ({
+      meals: await listMeals(queries, range),
+      symptoms: await listSymptoms(queries, range),
+    });
     const recentRange = getRecentWeekRange(startedAt, today);
     return compareWeeks(
-      await listSymptoms(queries, getFirstWeekRange(startedAt)),
-      recentRange && (await listSymptoms(queries, recentRange)),
+      await listEntries(getFirstWeekRange(startedAt)),
+      recentRange && (await listEntries(recentRange)),
+      today,
     );
   });
 }

@@ -1,6 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
+import { saveMeal } from '../../db/repositories/meals';
 import { getLimits } from '../../db/repositories/settings';
 import { listToleranceNotes, saveToleranceNote } from '../../db/repositories/tolerance-notes';
+import { buildItem, buildMeal } from '../support/factories';
 import { getJanuaryDate, logDose, renderProtocol, seedChallenge } from '../support/protocol-app';
 import { renderApp } from '../support/render-app';
 
@@ -50,6 +52,17 @@ describe('personalisation', () => {
 
     expect(screen.getByText('First')).toBeOnTheScreen();
   });
+});
+
+test('a dose meal without its test food is not shown as tolerated', async () => {
+  async function seed(queries) {
+    await seedChallenge(queries);
+    await saveMeal(queries, buildMeal(getJanuaryDate(2), [buildItem(null)], { challengeDayId: 'seeded-1' }));
+  }
+  await renderProtocol({ seed });
+
+  expect(await screen.findByText('Not counted')).toBeOnTheScreen();
+  expect(screen.queryByText('Tolerated')).toBeNull();
 });
 
 describe('reminders', () => {
