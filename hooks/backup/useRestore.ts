@@ -38,6 +38,8 @@ export function useRestoreBackup(): FileTask<PickedBackup, BackupContents> {
     // An open undo toast would write an entry of the replaced diary into the restored one.
     showToast(null);
     reportProgress(0);
+    // The restored settings can turn Health types off. If this fails, the next refresh deletes their values.
+    await services.healthCache.erase().catch(() => undefined);
     await restoreBackup(services, file, reportProgress);
     await refreshDiary();
     return contents;

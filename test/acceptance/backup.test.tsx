@@ -169,6 +169,36 @@ describe('restoring', () => {
   });
 });
 
+describe('after a restore', () => {
+  async function restoreSampleBackup(app) {
+    await app.pressControl(/Restore a backup/);
+    await chooseFile(app, await createBackupBytes(await createSampleServices()));
+    await app.pressControl('Restore this backup');
+    await app.answerAlert('Replace');
+    await screen.findByText('Backup restored');
+  }
+
+  test('the reminders are those of the backup', async () => {
+    const app = await renderApp({ initialUrl: '/settings' });
+    await app.toggleSwitch('Evening check-in');
+    await restoreSampleBackup(app);
+
+    expect(app.services.reminders.listScheduledReminders()).toMatchObject([
+      { kind: 'checkIn', trigger: { hour: 20, minute: 30 } },
+    ]);
+  });
+
+  test('no cached Health value remains when the backup has Health off', async () => {
+    const app = await renderApp({ initialUrl: '/settings' });
+    await app.toggleSwitch('Sleep');
+    await restoreSampleBackup(app);
+    // A failed read returns the cached values.
+    jest.spyOn(app.services.healthSource, 'getAccess').mockRejectedValue(new Error('unavailable'));
+
+    expect((await app.services.healthCache.refresh(['sleep'])).days).toEqual([]);
+  });
+});
+
 describe('exporting', () => {
   test('three CSV files are saved', async () => {
     const app = await renderSampleDiary('/export');
