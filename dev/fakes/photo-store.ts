@@ -4,7 +4,7 @@ function encodeDataUri(bytes: Uint8Array): string {
   return `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;
 }
 
-export function decodeDataUri(uri: string): Uint8Array {
+export function decodeDataUri(uri: string): Uint8Array<ArrayBuffer> {
   return Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (character) => character.charCodeAt(0));
 }
 
