@@ -3,12 +3,13 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button, Column, Row, Screen, Text, TextButton, useGoBack } from '../../design-system';
-import type { ChallengePlan, ChallengeTarget } from '../../domain/protocol/challenge';
+import { isSameTarget, type ChallengePlan, type ChallengeTarget } from '../../domain/protocol/challenge';
 import {
   challengeFormSchema,
   createChallengePlan,
   createPlanInput,
   createPresetInput,
+  getPreset,
   isPresetInput,
   type ChallengeFormInput,
 } from '../../domain/protocol/challenge-form';
@@ -65,10 +66,12 @@ function ChallengeForm({ protocol }: { protocol: Protocol }): ReactElement {
     }
   }
 
-  /** The user's own food and doses are kept. */
+  /** The user's own food is kept with its doses. A preset's food does not test another target. */
   function changeTarget(nextTarget: ChallengeTarget): void {
+    if (isSameTarget(nextTarget, target)) return;
     const presetInput = createPresetInput(nextTarget);
-    setFields(isPreset ? presetInput : { target: presetInput.target });
+    const hasPresetFood = food?.id === getPreset(target).foodId;
+    setFields(hasPresetFood ? presetInput : { target: presetInput.target });
   }
 
   function savePlan(plan: ChallengePlan): void {
@@ -135,7 +138,7 @@ function ChallengeForm({ protocol }: { protocol: Protocol }): ReactElement {
           onChange={changeTarget}
         />
         <TestFoodField
-          subgroup={target.subgroup}
+          target={target}
           testFood={testFood}
           food={food}
           error={formState.errors.testFood?.message}

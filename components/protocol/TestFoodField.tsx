@@ -2,36 +2,37 @@ import type { ReactElement } from 'react';
 import { Column, ListCard, ListRow, TextField, Tile } from '../../design-system';
 import type { FoodSnapshot } from '../../domain/foods/food';
 import { searchFoods } from '../../domain/foods/search';
+import type { ChallengeTarget } from '../../domain/protocol/challenge';
 import { isDominantSubgroup, MAX_TEST_FOOD_LENGTH } from '../../domain/protocol/challenge-form';
-import { getSubgroupNoun, type Subgroup } from '../../domain/subgroups';
+import { findListedFructanSource } from '../../domain/protocol/food-results';
+import { FRUCTAN_SOURCE_LABELS } from '../../domain/protocol/labels';
+import { getSubgroupNoun } from '../../domain/subgroups';
 import { useFoodIndexGetter } from '../../hooks/foods/useFoods';
 
 const MAX_SUGGESTION_COUNT = 3;
 
 interface TestFoodFieldProps {
-  subgroup: Subgroup;
+  target: ChallengeTarget;
   testFood: string;
   food: FoodSnapshot | null;
   error: string | undefined;
   onChange: (testFood: string, food: FoodSnapshot | null) => void;
 }
 
-function getHint(food: FoodSnapshot | null, subgroup: Subgroup): string {
+function getHint(food: FoodSnapshot | null, target: ChallengeTarget): string {
   if (!food) return 'Pick a match to get estimates, or keep your own wording.';
-  const noun = getSubgroupNoun(subgroup);
-  return isDominantSubgroup(food, subgroup)
+  const listedSource = findListedFructanSource(food.id);
+  if (target.fructanSource && listedSource && listedSource !== target.fructanSource) {
+    return `This food tests ${listedSource} fructans. Choose ${FRUCTAN_SOURCE_LABELS[listedSource]} above.`;
+  }
+  const noun = getSubgroupNoun(target.subgroup);
+  return isDominantSubgroup(food, target.subgroup)
     ? `Estimates come from “${food.name}”.`
     : `This food may not be a clear test of ${noun}: it has little, or more of something else.`;
 }
 
 /** A text field that offers catalogue foods until one is picked. */
-export function TestFoodField({
-  subgroup,
-  testFood,
-  food,
-  error,
-  onChange,
-}: TestFoodFieldProps): ReactElement {
+export function TestFoodField({ target, testFood, food, error, onChange }: TestFoodFieldProps): ReactElement {
   const getFoodIndex = useFoodIndexGetter();
   const isSearching = !food && testFood.trim() !== '';
   const suggestions = isSearching ? searchFoods(getFoodIndex(), testFood).slice(0, MAX_SUGGESTION_COUNT) : [];
@@ -46,7 +47,7 @@ export function TestFoodField({
         hint={
           isSearching && suggestions.length === 0
             ? 'Not in the food list, so its doses have no estimate.'
-            : getHint(food, subgroup)
+            : getHint(food, target)
         }
         onChangeText={(text) => onChange(text, null)}
       />

@@ -38,6 +38,11 @@ test('a fructan result applies to its own test food', () => {
   expect(findResultForFood([createFructanResult('wheat', CRACKERS)], CRACKERS, 'fructan')).not.toBeNull();
 });
 
+test('a challenge with garlic that was started under wheat does not apply to bread', () => {
+  const result = createFructanResult('wheat', findBuiltinFood('garlic'));
+  expect(findResultForFood([result], findBuiltinFood('bread-white'), 'fructan')).toBeNull();
+});
+
 test('every listed food id is in the catalogue', () => {
   const foodIds = Object.values(FOOD_IDS_BY_FRUCTAN_SOURCE).flat();
   expect(foodIds.filter((id) => !findBuiltinFood(id))).toEqual([]);

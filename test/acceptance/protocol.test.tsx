@@ -159,6 +159,17 @@ describe('challenges', () => {
     ]);
   });
 
+  test('another fructan source replaces the suggested food, also after a dose was edited', async () => {
+    const app = await renderProtocol({ initialUrl: '/challenge/new?subgroup=fructan&source=wheat' });
+    await app.enterText('Day 1', '50');
+    await app.pressControl('Garlic');
+    await app.pressControl('Start now');
+
+    expect(await listChallenges(app)).toMatchObject([
+      { fructanSource: 'garlic', testFood: 'Garlic', days: [{ plannedDoseG: 1 }, {}, {}] },
+    ]);
+  });
+
   test('a dose below 1 g is refused beside its field', async () => {
     const app = await renderProtocol({ initialUrl: '/challenge/new' });
     await app.enterText('Day 1', '0.5');
