@@ -114,7 +114,16 @@ describe('reminders', () => {
     expect(app.getPathname()).toBe('/protocol');
   });
 
-  test('erasing the diary cancels the reminders', async () => {
+  test('a check-in reminder opens today, also when a past day was in view', async () => {
+    const app = await renderApp();
+    await app.pressControl(/^Thursday 7 January/);
+    expect(screen.queryByText('Nothing logged today.')).toBeNull();
+    await act(async () => app.services.reminders.pressReminder('checkIn'));
+
+    expect(await screen.findByText('Nothing logged today.')).toBeOnTheScreen();
+  });
+
+  test('deleting all data cancels the reminders', async () => {
     const app = await renderApp({ initialUrl: '/settings' });
     await app.toggleSwitch('Evening check-in');
     await app.pressControl(/^Delete all data/);
