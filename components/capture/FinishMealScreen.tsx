@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { LoadingView, Screen, useGoBack } from '../../design-system';
+import { Screen, useGoBack } from '../../design-system';
 import { useQueuedMealAnalysis, useReviewFinishedMeal } from '../../hooks/capture/useQueuedMealAnalysis';
 import { useQueuedMealsQuery, type QueuedMeal } from '../../hooks/capture/useQueuedMeals';
 import { useSettings } from '../../hooks/useSettings';
 import { useServices } from '../../providers/services';
+import { QueryView } from '../shared/QueryView';
 import { canQueueAfter, describeFailure, EMPTY_RESULT_MESSAGES, PROGRESS_MESSAGES } from './capture-messages';
 import { CaptureStateScreen } from './CaptureStateScreen';
 import { PhotoNoticeScreen } from './PhotoNoticeScreen';
@@ -68,15 +69,15 @@ function AnalysisScreen({ queuedMeal }: { queuedMeal: QueuedMeal }): ReactElemen
 export function FinishMealScreen(): ReactElement {
   const { mealId } = useLocalSearchParams<{ mealId: string }>();
   const goBack = useGoBack();
-  const { data: queuedMeals, isPending } = useQueuedMealsQuery();
+  const queuedMealsQuery = useQueuedMealsQuery();
   const { photoUploadAcceptedAt } = useSettings();
   const [isNoticeAccepted, setIsNoticeAccepted] = useState(photoUploadAcceptedAt !== null);
-  const queuedMeal = queuedMeals?.find(({ meal }) => meal.id === mealId);
+  const queuedMeal = queuedMealsQuery.data?.find(({ meal }) => meal.id === mealId);
 
-  if (isPending) {
+  if (!queuedMealsQuery.data) {
     return (
       <Screen title={SCREEN_TITLE}>
-        <LoadingView />
+        <QueryView query={queuedMealsQuery}>{() => null}</QueryView>
       </Screen>
     );
   }

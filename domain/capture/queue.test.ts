@@ -1,7 +1,14 @@
 import * as fc from 'fast-check';
 import { buildFoodSnapshot, buildItem, buildMeal } from '../../test/support/factories';
 import { createDraftItem, createFoodPortion } from '../meals/draft';
-import { createFinishedDraft, createPlaceholderItems, findEnteredPortionG, findPendingInput } from './queue';
+import {
+  analyzeQueuedText,
+  clearResolvedInput,
+  createFinishedDraft,
+  createPlaceholderItems,
+  findEnteredPortionG,
+  findPendingInput,
+} from './queue';
 
 const EGG = buildFoodSnapshot({ name: 'Egg' });
 const RICE = buildFoodSnapshot({ name: 'Rice' });
@@ -71,6 +78,55 @@ describe('findEnteredPortionG', () => {
     const meal = buildQueuedMeal(BARCODE);
     meal.items[0].portionG = 40;
     expect(findEnteredPortionG(meal)).toBe(40);
+  });
+});
+
+describe('clearResolvedInput', () => {
+  test('keeps the input of a meal with a placeholder', () => {
+    expect(clearResolvedInput(buildQueuedMeal(BARCODE)).queuedInput).toEqual(BARCODE);
+  });
+
+  test('clears the input once every placeholder is matched', () => {
+    expect(clearResolvedInput(buildQueuedMeal(BARCODE, { items: [buildItem(EGG)] })).queuedInput).toBeNull();
+  });
+});
+
+describe('analyzeQueuedText', () => {
+  const ITEMS_BY_TEXT = {
+    eggs: [createFoodPortion(EGG, 50)],
+    rice: [createFoodPortion(RICE, 150)],
+    'egg with rice': [createFoodPortion(EGG, 50), createFoodPortion(RICE, 150)],
+  };
+
+  async function analyzeWithFirstPortion(text, portionG) {
+    const meal = buildQueuedMeal({ kind: 'text', text });
+    meal.items[0].portionG = portionG;
+    const items = await analyzeQueuedText(meal, text, async (part) => ITEMS_BY_TEXT[part] ?? []);
+    return items.map((item) => [item.label, item.portionG]);
+  }
+
+  test('sends the whole text when no portion was entered', async () => {
+    const analyzeText = jest.fn(async () => []);
+    await analyzeQueuedText(buildQueuedMeal({ kind: 'text', text: 'eggs, rice' }), 'eggs, rice', analyzeText);
+    expect(analyzeText.mock.calls).toEqual([['eggs, rice']]);
+  });
+
+  test('applies an entered portion to its own food only', async () => {
+    expect(await analyzeWithFirstPortion('eggs, rice', 120)).toEqual([
+      ['Egg', 120],
+      ['Rice', 150],
+    ]);
+  });
+
+  test('divides an entered portion between the foods of its placeholder', async () => {
+    expect(await analyzeWithFirstPortion('egg with rice', 400)).toEqual([
+      ['Egg', 100],
+      ['Rice', 300],
+    ]);
+  });
+
+  test('keeps a placeholder in which no food is found', async () => {
+    expect(await analyzeWithFirstPortion('xyzzy, rice', 20)).toContainEqual(['xyzzy', 20]);
   });
 });
 

@@ -1,6 +1,7 @@
-import { UNMATCHED_PORTION_G } from '../foods/portion';
-import { createDraftFromMeal, type DraftItem, type MealDraft } from '../meals/draft';
+import { clampPortion, UNMATCHED_PORTION_G } from '../foods/portion';
+import { createDraftFromMeal, type DraftItem, type DraftItemInput, type MealDraft } from '../meals/draft';
 import type { FoodPortion, Meal, MealItem, QueuedInput } from '../meals/meal';
+import { sumNumbers } from '../numbers';
 
 /** A comma between two digits is a decimal comma. */
 const TEXT_SEPARATOR_PATTERN = /[;\r\n]|(?<!\d),|,(?!\d)/;
@@ -44,10 +45,48 @@ export function findPendingInput(meal: Meal): QueuedInput | null {
   return { kind: 'text', text: placeholders.map(({ label }) => label).join(', ') };
 }
 
+/** Takes `meal` out of the queue when none of its input is left to analyse. */
+export function clearResolvedInput(meal: Meal): Meal {
+  return findPendingInput(meal) ? meal : { ...meal, queuedInput: null };
+}
+
+function hasEnteredPortion({ portionG }: FoodPortion): boolean {
+  return portionG !== UNMATCHED_PORTION_G;
+}
+
 /** Returns the portion that the user entered for a queued barcode, or null if they left the default. */
 export function findEnteredPortionG(meal: Meal): number | null {
   const [placeholder] = listPlaceholderItems(meal);
-  return placeholder && placeholder.portionG !== UNMATCHED_PORTION_G ? placeholder.portionG : null;
+  return placeholder && hasEnteredPortion(placeholder) ? placeholder.portionG : null;
+}
+
+/** Scales `items` so that their portions add up to `totalG`. */
+function scalePortions(items: readonly DraftItemInput[], totalG: number): DraftItemInput[] {
+  const factor = totalG / sumNumbers(items.map(({ portionG }) => portionG));
+  return items.map((item) => ({ ...item, portionG: clampPortion(item.portionG * factor) }));
+}
+
+/**
+ * Analyses the `pendingText` of a queued description. When the user has entered a portion for a placeholder,
+ * each placeholder is analysed separately, so that the portion applies to the foods that it names.
+ */
+export async function analyzeQueuedText(
+  meal: Meal,
+  pendingText: string,
+  analyzeText: (text: string) => Promise<DraftItemInput[]>,
+): Promise<DraftItemInput[]> {
+  const placeholders = listPlaceholderItems(meal);
+  if (!placeholders.some(hasEnteredPortion)) return analyzeText(pendingText);
+
+  const analysedItems: DraftItemInput[] = [];
+  for (const placeholder of placeholders) {
+    const items = await analyzeText(placeholder.label);
+    if (items.length === 0) analysedItems.push(placeholder);
+    else if (hasEnteredPortion(placeholder))
+      analysedItems.push(...scalePortions(items, placeholder.portionG));
+    else analysedItems.push(...items);
+  }
+  return analysedItems;
 }
 
 /**

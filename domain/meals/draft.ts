@@ -84,8 +84,12 @@ export function listValidItems(items: readonly DraftItem[]): MealItem[] {
   });
 }
 
+export function findInvalidItem(items: readonly DraftItem[]): DraftItem | undefined {
+  return items.find(({ portionText }) => !portionFieldSchema.safeParse(portionText).success);
+}
+
 export function canSaveDraft({ items, eatenAt }: MealDraft, now: Date): boolean {
-  return items.length > 0 && listValidItems(items).length === items.length && !isTooFarInFuture(eatenAt, now);
+  return items.length > 0 && !findInvalidItem(items) && !isTooFarInFuture(eatenAt, now);
 }
 
 export function createMealFromDraft(draft: MealDraft, photoPath: string | null, now: Date): Meal {
@@ -98,8 +102,6 @@ export function createMealFromDraft(draft: MealDraft, photoPath: string | null, 
     items: listValidItems(draft.items),
     notes: draft.notes.trim(),
     photoPath,
-    // A queued photo that is not kept cannot be analysed later.
-    queuedInput: draft.queuedInput?.kind === 'photo' && photoPath === null ? null : draft.queuedInput,
     createdAt: draft.createdAt ?? now.getTime(),
     updatedAt: now.getTime(),
   };

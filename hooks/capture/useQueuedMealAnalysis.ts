@@ -1,5 +1,5 @@
 import type { ImportedRecipe } from '../../domain/api/recipe';
-import { createFinishedDraft, findEnteredPortionG } from '../../domain/capture/queue';
+import { analyzeQueuedText, createFinishedDraft, findEnteredPortionG } from '../../domain/capture/queue';
 import { createDraftItem, createFoodPortion, type DraftItemInput } from '../../domain/meals/draft';
 import type { Meal } from '../../domain/meals/meal';
 import { useServices } from '../../providers/services';
@@ -38,7 +38,11 @@ export function useQueuedMealAnalysis(): CancellableRequest<QueuedMeal, Analysis
         return { items: await analyzer.analyzePhoto(new Uint8Array(bytes), signal) };
       }
       case 'text':
-        return { items: await analyzer.analyzeText(pendingInput.text, signal) };
+        return {
+          items: await analyzeQueuedText(meal, pendingInput.text, (text) =>
+            analyzer.analyzeText(text, signal),
+          ),
+        };
       case 'barcode': {
         const result = await analyzer.lookUpProduct(pendingInput, signal);
         if (result.status === 'notFound') return { items: [] };

@@ -20,7 +20,8 @@ export function useDeleteMeal(): UseMutationResult<void, Error, Meal> {
     const { photoPath } = meal;
     const photoBytes = photoPath === null ? null : await photoStore.readBytes(photoPath);
     await database.runTransaction((queries) => deleteMeal(queries, meal.id));
-    if (photoPath !== null) await photoStore.deletePhoto(photoPath);
+    // The meal is gone, so this failure is not reported. The next start deletes unreferenced photos.
+    if (photoPath !== null) await photoStore.deletePhoto(photoPath).catch(() => undefined);
 
     showUndoToast(`${getMealTypeLabel(meal.mealType)} deleted`, async () => {
       if (photoPath !== null && photoBytes) await photoStore.writeBytes(photoPath, photoBytes);

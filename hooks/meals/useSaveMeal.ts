@@ -2,7 +2,8 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { recordMeal } from '../../db/diary-day';
 import { deleteMealDraft } from '../../db/repositories/meal-draft';
 import { deleteMeal, findMeal } from '../../db/repositories/meals';
-import { saveSavedMeal } from '../../db/repositories/saved-meals';
+import { deleteSavedMeal, saveSavedMeal } from '../../db/repositories/saved-meals';
+import { clearResolvedInput } from '../../domain/capture/queue';
 import { createMealFromDraft, type MealDraft } from '../../domain/meals/draft';
 import { createSavedMeal, type Meal } from '../../domain/meals/meal';
 import { getMealTypeLabel } from '../../domain/meals/summary';
@@ -22,6 +23,16 @@ async function storeKeptPhoto(photoStore: PhotoStore, { id, photo }: MealDraft):
   return path;
 }
 
+/** Deletes the draft's temporary file, and a stored photo that the saved meal no longer keeps. */
+async function deleteReplacedPhotos(
+  photoStore: PhotoStore,
+  { photo }: MealDraft,
+  previousMeal: Meal | null,
+): Promise<void> {
+  if (photo?.location === 'temporary') await photoStore.deleteTemporaryFile(photo.uri);
+  if (previousMeal?.photoPath && !photo?.isKept) await photoStore.deletePhoto(previousMeal.photoPath);
+}
+
 /** Saves a draft as a meal. Files are deleted only after the transaction, so a failed save loses nothing. */
 export function useSaveMealDraft(): UseMutationResult<Meal, Error, MealDraft> {
   const { database, clock, photoStore } = useServices();
@@ -30,7 +41,8 @@ export function useSaveMealDraft(): UseMutationResult<Meal, Error, MealDraft> {
   const showUndoToast = useUndoToast();
 
   return useDiaryAction(async (draft: MealDraft) => {
-    const meal = createMealFromDraft(draft, await storeKeptPhoto(photoStore, draft), clock.getNow());
+    const photoPath = await storeKeptPhoto(photoStore, draft);
+    const meal = clearResolvedInput(createMealFromDraft(draft, photoPath, clock.getNow()));
     const savedMealName = draft.savedMealName.trim();
 
     const { previousMeal, reachedLevel } = await database.runTransaction(async (queries) => {
@@ -43,10 +55,8 @@ export function useSaveMealDraft(): UseMutationResult<Meal, Error, MealDraft> {
       };
     });
 
-    if (draft.photo?.location === 'temporary') await photoStore.deleteTemporaryFile(draft.photo.uri);
-    if (previousMeal?.photoPath && previousMeal.photoPath !== meal.photoPath) {
-      await photoStore.deletePhoto(previousMeal.photoPath);
-    }
+    // The meal is stored, so a file that cannot be deleted must not be reported as a failed save.
+    await deleteReplacedPhotos(photoStore, draft, previousMeal).catch(() => undefined);
 
     playMealFeedback(meal, reachedLevel);
     const message = `${getMealTypeLabel(meal.mealType)} saved`;
@@ -54,7 +64,10 @@ export function useSaveMealDraft(): UseMutationResult<Meal, Error, MealDraft> {
       showToast({ message });
     } else {
       showUndoToast(message, async () => {
-        await database.runTransaction((queries) => deleteMeal(queries, meal.id));
+        await database.runTransaction(async (queries) => {
+          await deleteMeal(queries, meal.id);
+          await deleteSavedMeal(queries, meal.id);
+        });
         if (meal.photoPath !== null) await photoStore.deletePhoto(meal.photoPath);
       });
     }

@@ -55,6 +55,14 @@ describe('photos', () => {
     expect(deleteTemporaryFile).toHaveBeenCalledWith(SAMPLE_PHOTO_URI);
   });
 
+  test('a temporary photo that cannot be deleted does not fail the save', async () => {
+    const app = await renderLogTab();
+    jest.spyOn(app.services.photoStore, 'deleteTemporaryFile').mockRejectedValue(new Error('file is locked'));
+    await app.pressControl('Camera');
+    await app.pressControl('Save meal');
+    await expectText('Lunch saved');
+  });
+
   test('closing the picker returns to the chooser', async () => {
     const app = await renderLogTab();
     jest.spyOn(app.services.photoSource, 'selectPhoto').mockResolvedValue(null);
