@@ -1,6 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { MAX_PORTION_G } from '../foods/portion';
-import { removeFloatError } from '../numbers';
 import type { Timestamp } from '../timestamp';
 import type { Meal, MealItem } from './meal';
 
@@ -61,17 +59,4 @@ export function findJoinableMeal(meals: readonly Meal[], eatenAt: Timestamp): Me
     return isOrdinaryMeal(meal) && ageMs >= 0 && ageMs <= JOIN_WINDOW_MS;
   });
   return joinableMeal ?? null;
-}
-
-/** Adds `addition` to `items`. A second helping of the same food increases its portion. */
-export function mergeItem(items: readonly MealItem[], addition: MealItem): MealItem[] {
-  const sameItem = items.find(
-    ({ food, portionG }) =>
-      food !== null &&
-      JSON.stringify(food) === JSON.stringify(addition.food) &&
-      portionG + addition.portionG <= MAX_PORTION_G,
-  );
-  if (!sameItem) return [...items, addition];
-  const portionG = removeFloatError(sameItem.portionG + addition.portionG);
-  return items.map((item) => (item === sameItem ? { ...item, portionG } : item));
 }

@@ -7,9 +7,18 @@ export function getMealTypeLabel(mealType: MealType): string {
   return capitalizeFirstLetter(mealType);
 }
 
-/** Lists the foods on one line. "Milk, lactose-free" becomes "Milk (lactose-free)", so commas separate foods. */
+/**
+ * Lists the foods on one line. "Milk, lactose-free" becomes "Milk (lactose-free)", so commas separate foods.
+ * A repeated label appears once, as "Egg ×2".
+ */
 export function summarizeItems(items: readonly FoodPortion[]): string {
-  return items.map(({ label }) => label.replace(/, (.*)/, ' ($1)')).join(', ');
+  const labels = items.map(({ label }) => label.replace(/, (.*)/, ' ($1)'));
+  return [...new Set(labels)]
+    .map((label) => {
+      const itemCount = labels.filter((otherLabel) => otherLabel === label).length;
+      return itemCount > 1 ? `${label} ×${itemCount}` : label;
+    })
+    .join(', ');
 }
 
 /** Returns the emoji of the first food that is more than a seasoning. */

@@ -3,7 +3,7 @@ import { recordMeal } from '../../db/diary-day';
 import { getFoodHistory, refreshPortions, type FoodHistory } from '../../db/food-history';
 import { deleteMeal, listMeals, saveMeal } from '../../db/repositories/meals';
 import { createEmptyMeal } from '../../domain/meals/draft';
-import { findJoinableMeal, mergeItem } from '../../domain/meals/history';
+import { findJoinableMeal } from '../../domain/meals/history';
 import type { FoodPortion } from '../../domain/meals/meal';
 import { getCalendarDate, type Timestamp } from '../../domain/timestamp';
 import { useServices } from '../../providers/services';
@@ -49,11 +49,8 @@ export function useQuickLog(): UseMutationResult<void, Error, QuickLogEntry> {
         ...portion,
         id: generateId(),
       }));
-      const meal = {
-        ...baseMeal,
-        items: additions.reduce(mergeItem, baseMeal.items),
-        updatedAt: now.getTime(),
-      };
+      // A second helping is its own item. A summed portion would be learned as the food's default.
+      const meal = { ...baseMeal, items: [...baseMeal.items, ...additions], updatedAt: now.getTime() };
       return { meal, joinedMeal, reachedLevel: await recordMeal(queries, meal) };
     });
 
