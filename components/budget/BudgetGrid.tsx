@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, ProgressBar, Row, spacing, Text, Touchable } from '../../design-system';
 import { getBudgetLevel, getBudgetPercent } from '../../domain/budget';
 import { formatAmount } from '../../domain/format';
 import type { Load } from '../../domain/meals/load';
 import { SUBGROUP_LABELS, SUBGROUPS, type Subgroup, type SubgroupTotals } from '../../domain/subgroups';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
-/** Three columns need this much window width at the default text size. */
-const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
 const MAX_DISPLAYED_PERCENT = 999;
 
 interface BudgetBarProps {
@@ -64,8 +63,7 @@ interface BudgetGridProps {
 }
 
 export function BudgetGrid({ load, limitsG, onPressSubgroup }: BudgetGridProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale >= MIN_WIDTH_FOR_THREE_COLUMNS ? '33.33%' : '50%';
+  const cellWidth = useIsNarrowWindow() ? '50%' : '33.33%';
   return (
     <Row wrap style={styles.grid}>
       {SUBGROUPS.map((subgroup) => (

@@ -26,9 +26,11 @@ interface CustomFoodFormProps {
   /** The food to edit, or null for a new one. */
   storedFood: StoredFood | null;
   initialName: string;
+  /** Leaves the screen after a save. The default goes back. */
+  onSaved?: (foodId: string) => void;
 }
 
-export function CustomFoodForm({ storedFood, initialName }: CustomFoodFormProps): ReactElement {
+export function CustomFoodForm({ storedFood, initialName, onSaved }: CustomFoodFormProps): ReactElement {
   const { alerts, clock, generateId } = useServices();
   const goBack = useGoBack();
   const showToast = useShowToast();
@@ -54,8 +56,15 @@ export function CustomFoodForm({ storedFood, initialName }: CustomFoodFormProps)
   const portions = listValidItems(ingredients).map(({ id, ...portion }) => portion);
   const hasValidIngredients = portions.length > 0 && portions.length === ingredients.length;
 
-  function closeWithMessage(message: string): void {
-    showToast({ message });
+  function closeAfterSave(name: string): void {
+    showToast({ message: `${name} saved to My foods` });
+    allowLeaving();
+    if (onSaved) onSaved(foodId);
+    else goBack();
+  }
+
+  function closeAfterDeletion(): void {
+    showToast({ message: 'Food deleted' });
     allowLeaving();
     goBack();
   }
@@ -63,7 +72,7 @@ export function CustomFoodForm({ storedFood, initialName }: CustomFoodFormProps)
   const submitForm = handleSubmit((values) => {
     saveFood.mutate(
       { ...createCustomFood(foodId, values, portions), updatedAt: clock.getNow().getTime() },
-      { onSuccess: () => closeWithMessage(`${values.name} saved to My foods`) },
+      { onSuccess: () => closeAfterSave(values.name) },
     );
   });
 
@@ -74,7 +83,7 @@ export function CustomFoodForm({ storedFood, initialName }: CustomFoodFormProps)
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) deleteFood.mutate(foodId, { onSuccess: () => closeWithMessage('Food deleted') });
+    if (isConfirmed) deleteFood.mutate(foodId, { onSuccess: closeAfterDeletion });
   }
 
   return (
@@ -88,7 +97,7 @@ export function CustomFoodForm({ storedFood, initialName }: CustomFoodFormProps)
             fill
             label="Save food"
             isDisabled={!formState.isValid || (method === 'ingredients' && !hasValidIngredients)}
-            isLoading={saveFood.isPending}
+            isLoading={saveFood.isPending || saveFood.isSuccess}
             onPress={submitForm}
           />
         </Row>
@@ -125,11 +134,7 @@ export function CustomFoodForm({ storedFood, initialName }: CustomFoodFormProps)
           title="Ingredients of the whole batch"
           footnote="An ingredient with no estimate leaves the whole food unrated."
         >
-          <DraftItemList
-            items={ingredients}
-            target="ingredients"
-            onChange={(items) => store.setState({ ingredients: items })}
-          />
+          <DraftItemList items={ingredients} target="ingredients" />
         </Section>
       ) : (
         <Section

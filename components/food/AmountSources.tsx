@@ -5,15 +5,19 @@ import { calculatePortionAmounts } from '../../domain/foods/portion';
 import { formatAmount, formatPortion } from '../../domain/format';
 import { SUBGROUP_LABELS, SUBGROUPS } from '../../domain/subgroups';
 
-const BASIS_LABELS: Record<Provenance['basis'], string> = {
+/** `entered` and `unknown` have no label, because their source text already says the same. */
+const BASIS_LABELS: Partial<Record<Provenance['basis'], string>> = {
   measured: 'Measured',
   calculated: 'Calculated',
   absent: 'Absent',
   estimated: 'Estimated',
   label: 'From the label',
-  entered: 'Your value',
-  unknown: 'Unknown',
 };
+
+function describeProvenance({ basis, source }: Provenance): string {
+  const basisLabel = BASIS_LABELS[basis];
+  return basisLabel ? `${basisLabel} · ${source}` : source;
+}
 
 interface AmountSourcesProps {
   food: FoodSnapshot;
@@ -37,9 +41,7 @@ export function AmountSources({ food, portionG, provenance }: AmountSourcesProps
             <ListRow
               key={subgroup}
               title={SUBGROUP_LABELS[subgroup]}
-              subtitle={
-                origin ? `${BASIS_LABELS[origin.basis]} · ${origin.source}` : 'As it was when you logged it'
-              }
+              subtitle={origin ? describeProvenance(origin) : 'As it was when you logged it'}
               trailing={
                 <Text variant="bodyStrong" color={amountG ? 'primary' : 'secondary'}>
                   {amountG === null ? 'Unknown' : `${formatAmount(amountG)} g`}

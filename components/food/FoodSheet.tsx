@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Button, Chip, ChipScroller, Column, Row, StateView, TallSheet, Text } from '../../design-system';
+import { Button, Chip, ChipScroller, Column, Row, TallSheet, Text } from '../../design-system';
 import { createFoodSnapshot, type Food, type FoodSnapshot } from '../../domain/foods/food';
 import { listPortionPresets } from '../../domain/foods/measures';
 import { calculatePortionAmounts, portionFieldSchema } from '../../domain/foods/portion';
@@ -13,6 +13,7 @@ import { useFoodQuery } from '../../hooks/foods/useFoods';
 import { useFoodTarget } from '../../hooks/foods/useFoodTarget';
 import { useFoodHistoryQuery } from '../../hooks/meals/useQuickLog';
 import { PersonalResult } from '../protocol/PersonalResult';
+import { MissingRecordView } from '../shared/MissingRecordView';
 import { QueryView } from '../shared/QueryView';
 import { AmountSources } from './AmountSources';
 import { PinButton } from './PinButton';
@@ -123,7 +124,7 @@ export function FoodSheet(): ReactElement {
     <TallSheet title="Food">
       <QueryView query={foodQuery}>
         {() => (
-          <StateView
+          <MissingRecordView
             icon="magnify"
             title="Food not found"
             message="It may have been deleted from My foods."

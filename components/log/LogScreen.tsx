@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     minHeight: 92,
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radius.card,
   },
 });

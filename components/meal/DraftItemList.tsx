@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Chip,
@@ -18,6 +18,7 @@ import { portionFieldSchema } from '../../domain/foods/portion';
 import { suggestFoods } from '../../domain/foods/search';
 import { getMatchedPortionText, replaceDraftItem, type DraftItem } from '../../domain/meals/draft';
 import { useFoodIndexGetter } from '../../hooks/foods/useFoods';
+import { useEditDraftItems, type DraftItemTarget } from '../../hooks/meals/useDraftItems';
 import { IngredientFlags } from '../food/IngredientFlags';
 import { GramsPill } from '../shared/GramsPill';
 import { ItemEstimates } from './ItemEstimates';
@@ -49,13 +50,13 @@ function MatchOptions({ label, onMatch }: MatchOptionsProps): ReactElement | nul
 
 interface DraftItemRowProps {
   item: DraftItem;
-  target: DraftItemListProps['target'];
-  onChange: (item: DraftItem) => void;
-  onRemove: () => void;
+  target: DraftItemTarget;
 }
 
-function DraftItemRow({ item, target, onChange, onRemove }: DraftItemRowProps): ReactElement {
+/** Memoized, so that a keystroke in one portion does not render the other rows. */
+const DraftItemRow = memo(function DraftItemRow({ item, target }: DraftItemRowProps): ReactElement {
   const router = useRouter();
+  const editItems = useEditDraftItems();
   const { id: itemId, label, food, portionText, isUncertain } = item;
   const { data: portionG, error } = portionFieldSchema.safeParse(portionText);
 
@@ -64,13 +65,19 @@ function DraftItemRow({ item, target, onChange, onRemove }: DraftItemRowProps): 
     else router.push({ pathname: '/search', params: { target, itemId, query: label } });
   }
 
+  function changeItem(changes: Partial<DraftItem>): void {
+    editItems(target, (items) => replaceDraftItem(items, { ...item, ...changes }));
+  }
+
+  function removeItem(): void {
+    editItems(target, (items) => items.filter(({ id }) => id !== itemId));
+  }
+
   function matchItem(match: Food): void {
-    const matchedPortionText = getMatchedPortionText(item, match.refServingG);
-    onChange({
-      ...item,
+    changeItem({
       label: match.name,
       food: createFoodSnapshot(match),
-      portionText: matchedPortionText,
+      portionText: getMatchedPortionText(item, match.refServingG),
       isUncertain: false,
     });
   }
@@ -93,10 +100,16 @@ function DraftItemRow({ item, target, onChange, onRemove }: DraftItemRowProps): 
           label={`Portion of ${label}`}
           value={portionText}
           isInvalid={portionG === undefined}
-          onChangeText={(text) => onChange({ ...item, portionText: text, isUncertain: false })}
+          onChangeText={(text) => changeItem({ portionText: text, isUncertain: false })}
         />
         <View style={styles.removeButton}>
-          <IconButton icon="close" size={18} color="secondary" label={`Remove ${label}`} onPress={onRemove} />
+          <IconButton
+            icon="close"
+            size={18}
+            color="secondary"
+            label={`Remove ${label}`}
+            onPress={removeItem}
+          />
         </View>
       </Row>
       <FieldError message={error?.issues[0]?.message} />
@@ -104,28 +117,21 @@ function DraftItemRow({ item, target, onChange, onRemove }: DraftItemRowProps): 
       {food ? <IngredientFlags flags={food.flags} /> : <MatchOptions label={label} onMatch={matchItem} />}
     </Column>
   );
-}
+});
 
 interface DraftItemListProps {
   items: DraftItem[];
-  /** Where the search and the amount sheet deliver their result. */
-  target: 'meal' | 'ingredients';
-  onChange: (items: DraftItem[]) => void;
+  /** The list that `items` comes from, and that edits go to. */
+  target: DraftItemTarget;
 }
 
 /** The editable items of a meal, or the ingredients of a custom food. */
-export function DraftItemList({ items, target, onChange }: DraftItemListProps): ReactElement {
+export function DraftItemList({ items, target }: DraftItemListProps): ReactElement {
   const router = useRouter();
   return (
     <ListCard>
       {items.map((item) => (
-        <DraftItemRow
-          key={item.id}
-          item={item}
-          target={target}
-          onChange={(changedItem) => onChange(replaceDraftItem(items, changedItem))}
-          onRemove={() => onChange(items.filter(({ id }) => id !== item.id))}
-        />
+        <DraftItemRow key={item.id} item={item} target={target} />
       ))}
       <ListRow
         leading={<Icon name="plus" color="action" />}

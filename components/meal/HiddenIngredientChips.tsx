@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Chip, Row, Section } from '../../design-system';
 import { findBuiltinFood } from '../../domain/foods/catalog';
 import { createDraftItem, createFoodPortion, type DraftItem } from '../../domain/meals/draft';
+import { useEditDraftItems } from '../../hooks/meals/useDraftItems';
 import { useServices } from '../../providers/services';
 
 /** About a quarter of an onion and one clove: a person's share of a typical sauce. */
@@ -10,14 +11,10 @@ const HIDDEN_INGREDIENTS = [
   { foodId: 'garlic', label: 'Add garlic', portionG: 3 },
 ];
 
-interface HiddenIngredientChipsProps {
-  items: DraftItem[];
-  onChange: (items: DraftItem[]) => void;
-}
-
 /** Offers onion and garlic, which a photo cannot show and a description often leaves out. */
-export function HiddenIngredientChips({ items, onChange }: HiddenIngredientChipsProps): ReactElement | null {
+export function HiddenIngredientChips({ items }: { items: DraftItem[] }): ReactElement | null {
   const { generateId } = useServices();
+  const editItems = useEditDraftItems();
   const options = HIDDEN_INGREDIENTS.flatMap(({ foodId, ...option }) => {
     const food = findBuiltinFood(foodId);
     return food && !items.some((item) => item.food?.id === foodId) ? { ...option, food } : [];
@@ -33,7 +30,10 @@ export function HiddenIngredientChips({ items, onChange }: HiddenIngredientChips
             emoji={food.emoji}
             label={label}
             onPress={() =>
-              onChange([...items, createDraftItem(generateId(), createFoodPortion(food, portionG))])
+              editItems('meal', () => [
+                ...items,
+                createDraftItem(generateId(), createFoodPortion(food, portionG)),
+              ])
             }
           />
         ))}

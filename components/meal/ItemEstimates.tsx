@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Row, spacing, Text } from '../../design-system';
 import type { FoodSnapshot } from '../../domain/foods/food';
 import { calculatePortionAmounts } from '../../domain/foods/portion';
 import { rateSubgroups } from '../../domain/foods/rating';
 import { formatAmount } from '../../domain/format';
 import { SUBGROUP_LABELS, SUBGROUPS, type Subgroup } from '../../domain/subgroups';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { RATING_BADGES } from '../shared/RatingBadge';
-
-/** Six columns need this much window width at the default text size. */
-const MIN_WIDTH_FOR_ONE_LINE = 360;
 
 /** The six estimates of one item. A subgroup over its cut-off takes the colour of its rating. */
 export function ItemEstimates({ food, portionG }: { food: FoodSnapshot; portionG: number }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale >= MIN_WIDTH_FOR_ONE_LINE ? '16.66%' : '33.33%';
+  const cellWidth = useIsNarrowWindow() ? '33.33%' : '16.66%';
   const amountsG = calculatePortionAmounts(food, portionG);
   const ratings = rateSubgroups(food, portionG);
 

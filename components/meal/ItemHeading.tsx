@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge, Column, Row, spacing, Text } from '../../design-system';
 import type { FoodSnapshot } from '../../domain/foods/food';
 import { ratePortion } from '../../domain/foods/rating';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { FoodTile } from '../food/FoodTile';
 import { RATING_BADGES } from '../shared/RatingBadge';
 
@@ -22,10 +23,12 @@ export function ItemHeading({
   isUncertain,
   isEditable,
 }: ItemHeadingProps): ReactElement {
+  // The portion field and the tile together leave a narrow window too little width for the name.
+  const hasTile = !useIsNarrowWindow() || !isEditable;
   const badge = food && portionG !== undefined ? RATING_BADGES[ratePortion(food, portionG).rating] : null;
   return (
     <Row gap="md">
-      <FoodTile food={food} />
+      {hasTile && <FoodTile food={food} />}
       <Column fill gap="xxs">
         <Text variant="bodyStrong" numberOfLines={4}>
           {label}

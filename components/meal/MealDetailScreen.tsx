@@ -9,7 +9,6 @@ import {
   Row,
   Screen,
   spacing,
-  StateView,
   Text,
   TextCard,
   Tile,
@@ -31,6 +30,7 @@ import { useServices } from '../../providers/services';
 import { BudgetCard } from '../budget/BudgetCard';
 import { IngredientFlags } from '../food/IngredientFlags';
 import { ProductCredit } from '../food/ProductCredit';
+import { MissingRecordView } from '../shared/MissingRecordView';
 import { QueryView } from '../shared/QueryView';
 import { ItemEstimates } from './ItemEstimates';
 import { ItemHeading } from './ItemHeading';
@@ -69,6 +69,11 @@ function MealContent({ meal }: { meal: Meal }): ReactElement {
   const reviewPortions = useReviewPortions();
   const origin = meal.challengeDayId === null ? METHOD_DESCRIPTIONS[meal.method] : 'Planned challenge dose';
 
+  function reviewCopy(): void {
+    if (reviewPortions.isPending) return;
+    reviewPortions.mutate({ portions: meal.items, eatenAt: createTimestamp(clock.getNow()) });
+  }
+
   return (
     <>
       <Text variant="caption" color="secondary" align="center">
@@ -101,14 +106,7 @@ function MealContent({ meal }: { meal: Meal }): ReactElement {
         </Card>
       )}
       <ListCard>
-        <ListRow
-          leading={<Tile icon="repeat" />}
-          title="Eat again today"
-          hasChevron
-          onPress={() =>
-            reviewPortions.mutate({ portions: meal.items, eatenAt: createTimestamp(clock.getNow()) })
-          }
-        />
+        <ListRow leading={<Tile icon="repeat" />} title="Eat again today" hasChevron onPress={reviewCopy} />
         <ListRow
           leading={<Tile icon="star-outline" />}
           title="Save under a name"
@@ -149,7 +147,7 @@ export function MealDetailScreen(): ReactElement {
       <Screen title="Meal">
         <QueryView query={mealQuery}>
           {() => (
-            <StateView
+            <MissingRecordView
               icon="silverware-fork-knife"
               title="Meal not found"
               message="It may have been deleted."

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import {
   Button,
   Callout,
+  FieldError,
   ListCard,
   Screen,
   SegmentedControl,
@@ -12,10 +13,10 @@ import {
   useGoBack,
 } from '../../design-system';
 import { MAX_NAME_LENGTH } from '../../domain/foods/custom-food';
-import { canSaveDraft, moveDraft, type DraftItem, type MealDraft } from '../../domain/meals/draft';
+import { canSaveDraft, findInvalidItem, moveDraft, type MealDraft } from '../../domain/meals/draft';
 import { MEAL_TYPES, type Meal, type MealMethod } from '../../domain/meals/meal';
 import { getMealTypeLabel } from '../../domain/meals/summary';
-import { getCalendarDate } from '../../domain/timestamp';
+import { getCalendarDate, isTooFarInFuture } from '../../domain/timestamp';
 import { useDiscardMealDraft, useEditMealDraft } from '../../hooks/meals/useMealDraft';
 import { useSaveMealDraft } from '../../hooks/meals/useSaveMeal';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -32,6 +33,13 @@ import { HiddenIngredientChips } from './HiddenIngredientChips';
 import { MealPhoto } from './MealPhoto';
 
 const SUGGESTING_METHODS: MealMethod[] = ['camera', 'library', 'voice'];
+
+/** Names the field that disables Save, since it can be scrolled out of view. */
+function describeInvalidField({ items, eatenAt }: MealDraft, now: Date): string | undefined {
+  const invalidItem = findInvalidItem(items);
+  if (invalidItem) return `Check the portion of ${invalidItem.label}`;
+  return isTooFarInFuture(eatenAt, now) ? 'Check the time' : undefined;
+}
 
 function DraftDetails({ draft }: { draft: MealDraft }): ReactElement {
   const editDraft = useEditMealDraft();
@@ -80,7 +88,6 @@ function MealReviewForm({ draft }: { draft: MealDraft }): ReactElement {
   const saveDraft = useSaveMealDraft();
   const allowLeaving = useDiscardGuard(draft.hasChanges, () => discardDraft(draft));
   const isNewDose = draft.challengeDayId !== null && draft.createdAt === null;
-  const setItems = (items: DraftItem[]): void => editDraft(() => ({ items }));
 
   function closeAfterSave(meal: Meal): void {
     allowLeaving();
@@ -93,12 +100,15 @@ function MealReviewForm({ draft }: { draft: MealDraft }): ReactElement {
       title="Review meal"
       backLabel="Discard"
       footer={
-        <Button
-          label="Save meal"
-          isDisabled={!canSaveDraft(draft, now)}
-          isLoading={saveDraft.isPending || saveDraft.isSuccess}
-          onPress={() => saveDraft.mutate(draft, { onSuccess: closeAfterSave })}
-        />
+        <>
+          <FieldError message={describeInvalidField(draft, now)} />
+          <Button
+            label="Save meal"
+            isDisabled={!canSaveDraft(draft, now)}
+            isLoading={saveDraft.isPending || saveDraft.isSuccess}
+            onPress={() => saveDraft.mutate(draft, { onSuccess: closeAfterSave })}
+          />
+        </>
       }
     >
       <SegmentedControl
@@ -123,10 +133,8 @@ function MealReviewForm({ draft }: { draft: MealDraft }): ReactElement {
       {draft.items.length === 0 && (
         <Callout tone="neutral" message="Add at least one food to save this meal." />
       )}
-      <DraftItemList items={draft.items} target="meal" onChange={setItems} />
-      {SUGGESTING_METHODS.includes(draft.method) && (
-        <HiddenIngredientChips items={draft.items} onChange={setItems} />
-      )}
+      <DraftItemList items={draft.items} target="meal" />
+      {SUGGESTING_METHODS.includes(draft.method) && <HiddenIngredientChips items={draft.items} />}
       <DraftBudgetCard draft={draft} />
       <DraftDetails draft={draft} />
       <ProductCredit foods={draft.items.map(({ food }) => food)} />

@@ -44,7 +44,7 @@ function MissingFoodOptions({ name }: { name: string }): ReactElement {
           title="Create a food"
           subtitle="From its ingredients, or from grams that you know"
           aria-label="Create a food"
-          onPress={() => router.push({ pathname: CUSTOM_FOOD_ROUTE, params: { name } })}
+          onPress={() => router.push({ pathname: CUSTOM_FOOD_ROUTE, params: { ...params, name } })}
         />
       )}
     </ListCard>

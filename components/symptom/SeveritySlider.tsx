@@ -4,6 +4,9 @@ import { Card, Row, sizes, Text, useTheme } from '../../design-system';
 import { getSeverityLabel } from '../../domain/symptoms/descriptions';
 import { MAX_SEVERITY } from '../../domain/symptoms/symptom';
 
+/** Without these, a screen reader announces the value as a percentage. */
+const SEVERITY_TEXTS = Array.from({ length: MAX_SEVERITY + 1 }, (_, severity) => String(severity));
+
 interface SeveritySliderProps {
   /** Null until the user has touched the slider. */
   value: number | null;
@@ -32,7 +35,9 @@ export function SeveritySlider({ value, onChange }: SeveritySliderProps): ReactE
         </Text>
       </Row>
       <Slider
-        aria-label="Severity"
+        accessibilityLabel="Severity"
+        accessibilityUnits="points"
+        accessibilityIncrements={SEVERITY_TEXTS}
         aria-valuemin={0}
         aria-valuemax={MAX_SEVERITY}
         aria-valuenow={value ?? 0}

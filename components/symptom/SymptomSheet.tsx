@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { Button, Chip, ListCard, Row, StateView, TallSheet, useGoBack } from '../../design-system';
+import { Button, Chip, FieldError, ListCard, Row, TallSheet, useGoBack } from '../../design-system';
 import { SYMPTOM_LABELS, SYMPTOM_TYPES, type Symptom } from '../../domain/symptoms/symptom';
 import { createSymptoms, symptomFormSchema, type SymptomForm } from '../../domain/symptoms/symptom-form';
 import { createTimestamp, getCalendarDate, isTooFarInFuture, timestampSchema } from '../../domain/timestamp';
@@ -12,6 +12,7 @@ import { useEntryTimeGetter } from '../../hooks/useSelectedDate';
 import { useNow, useToday } from '../../providers/NowProvider';
 import { useServices } from '../../providers/services';
 import { TimestampRow } from '../shared/DateTimeRow';
+import { MissingRecordView } from '../shared/MissingRecordView';
 import { NotesInput } from '../shared/NotesInput';
 import { QueryView } from '../shared/QueryView';
 import { useFirstLoadedData } from '../shared/useFirstLoadedData';
@@ -131,6 +132,9 @@ function SymptomEditor({ defaultValues, editedSymptom }: SymptomEditorProps): Re
         name="types"
         render={({ field }) => <SymptomTypeChips value={field.value} onChange={field.onChange} />}
       />
+      <FieldError
+        message={types.length === 0 && severity !== null ? 'Choose at least one symptom' : undefined}
+      />
       {!types.includes('none') && (
         <Controller
           control={control}
@@ -181,7 +185,13 @@ function StoredSymptomSheet({ symptomId }: { symptomId: string }): ReactElement 
   return (
     <TallSheet title="Edit symptom">
       <QueryView query={symptomQuery}>
-        {() => <StateView icon="chart-bubble" title="Entry not found" message="It may have been deleted." />}
+        {() => (
+          <MissingRecordView
+            icon="chart-bubble"
+            title="Entry not found"
+            message="It may have been deleted."
+          />
+        )}
       </QueryView>
     </TallSheet>
   );

@@ -52,6 +52,8 @@ export function SwipePager({ onSwipe, style, children }: SwipePagerProps): React
     <Animated.View
       onStartShouldSetResponderCapture={recordTouchStart}
       onMoveShouldSetResponderCapture={isSidewaysDrag}
+      // Returning true stops Android's ScrollView from cancelling a drag that drifts vertically.
+      onResponderGrant={() => true}
       onResponderMove={(event) => offset.set(getDrag(event).x * DRAG_RESISTANCE)}
       onResponderRelease={finishDrag}
       onResponderTerminate={slideBack}

@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRef } from 'react';
 import { formatPortion } from '../../domain/format';
 import {
   createDraftItem,
@@ -6,14 +7,10 @@ import {
   type DraftItem,
   type DraftItemInput,
 } from '../../domain/meals/draft';
-import { useScreenState, useScreenStore } from '../../providers/ScreenStateProvider';
+import { useScreenState } from '../../providers/ScreenStateProvider';
 import { useServices } from '../../providers/services';
-import {
-  MEAL_REVIEW_ROUTE,
-  useCreateMealDraft,
-  useEditMealDraft,
-  useSetMealDraft,
-} from '../meals/useMealDraft';
+import { useEditDraftItems, type DraftItemTarget } from '../meals/useDraftItems';
+import { MEAL_REVIEW_ROUTE, useCreateMealDraft, useSetMealDraft } from '../meals/useMealDraft';
 import { useQuickLog } from '../meals/useQuickLog';
 
 export const CUSTOM_FOOD_ROUTE = '/my-foods/edit';
@@ -24,7 +21,7 @@ export const CUSTOM_FOOD_ROUTE = '/my-foods/edit';
  * replaces that item of the draft or the ingredients.
  */
 export type FoodTargetParams = {
-  target?: 'newMeal' | 'meal' | 'ingredients' | 'diary';
+  target?: DraftItemTarget | 'newMeal' | 'diary';
   itemId?: string;
 };
 
@@ -34,7 +31,7 @@ interface FoodTarget {
   replacedItem: DraftItem | undefined;
   submitLabel: string;
   isSubmitting: boolean;
-  /** Delivers the items and returns to the screen that receives them. */
+  /** Delivers the items once, and returns to the screen that receives them. */
   submitItems(inputs: DraftItemInput[]): void;
 }
 
@@ -49,11 +46,12 @@ export function useFoodTarget(): FoodTarget {
   const { target = 'newMeal', itemId } = useLocalSearchParams<FoodTargetParams>();
   const { generateId } = useServices();
   const router = useRouter();
-  const store = useScreenStore();
   const createDraft = useCreateMealDraft();
   const setMealDraft = useSetMealDraft();
-  const editMealDraft = useEditMealDraft();
+  const editItems = useEditDraftItems();
   const quickLog = useQuickLog();
+  // The screen still receives presses while it closes.
+  const hasSubmittedRef = useRef(false);
   const replacedItem = useScreenState(({ ingredients, mealDraft }) =>
     (target === 'ingredients' ? ingredients : mealDraft?.items)?.find(({ id }) => id === itemId),
   );
@@ -66,20 +64,29 @@ export function useFoodTarget(): FoodTarget {
     return [...keptItems, ...additions];
   }
 
+  function logItems(portions: DraftItemInput[]): void {
+    const description = portions
+      .map(({ label, portionG }) => `${label} (${formatPortion(portionG)})`)
+      .join(', ');
+    quickLog.mutate(
+      { description, portions },
+      {
+        onSuccess: () => router.back(),
+        onError: () => {
+          hasSubmittedRef.current = false;
+        },
+      },
+    );
+  }
+
   function submitItems(inputs: DraftItemInput[]): void {
-    if (target === 'diary') {
-      const description = inputs
-        .map(({ label, portionG }) => `${label} (${formatPortion(portionG)})`)
-        .join(', ');
-      quickLog.mutate({ description, portions: inputs }, { onSuccess: () => router.back() });
-    } else if (target === 'ingredients') {
-      store.setState(({ ingredients }) => ({ ingredients: applyInputs(ingredients, inputs) }));
-      router.dismissTo(CUSTOM_FOOD_ROUTE);
-    } else {
-      if (target === 'meal') editMealDraft(({ items }) => ({ items: applyInputs(items, inputs) }));
-      else setMealDraft(createDraft({ items: inputs }));
-      router.dismissTo(MEAL_REVIEW_ROUTE);
-    }
+    if (hasSubmittedRef.current) return;
+    hasSubmittedRef.current = true;
+    if (target === 'diary') return logItems(inputs);
+
+    if (target === 'newMeal') setMealDraft(createDraft({ items: inputs }));
+    else editItems(target, (items) => applyInputs(items, inputs));
+    router.dismissTo(target === 'ingredients' ? CUSTOM_FOOD_ROUTE : MEAL_REVIEW_ROUTE);
   }
 
   return {

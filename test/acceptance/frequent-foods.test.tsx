@@ -103,6 +103,14 @@ describe('Your usual', () => {
     expect(await listTodayPortions(app)).toEqual([[['egg', 120]]]);
   });
 
+  test('repeated taps each log the same amount', async () => {
+    const app = await renderApp({ seed: seedYesterdayLunch });
+    for (let tapCount = 0; tapCount < 3; tapCount += 1) await app.pressControl(/^Log Egg/);
+
+    expect(await listTodayPortions(app)).toEqual([Array(3).fill(['egg', 120])]);
+    expect(await app.findControl(/^Lunch, .*Egg ×3/)).toBeOnTheScreen();
+  });
+
   test('chips keep their order after a tap', async () => {
     const app = await renderApp({ seed: seedYesterdayLunch });
     const listChips = () => screen.getAllByRole('button', { name: /^Log (Egg|Cheddar)/ });
@@ -220,6 +228,23 @@ describe('My foods', () => {
     const milk = findBuiltinFood('milk-whole');
     const [food] = await app.readDatabase(listCustomFoods);
     expect(food.amountsG.lactose).toBeCloseTo((50 / milk.refServingG) * milk.amountsG.lactose);
+  });
+
+  test('a food created from the search replaces the unmatched item', async () => {
+    const app = await renderApp();
+    await openFood(app, '20 g xyzzy', 'Add 1 item');
+    await app.pressControl(/^Match food for/);
+    await app.pressControl('Create a food');
+    await app.enterText('Name', 'Pesto base');
+    await app.pressControl('Add an ingredient');
+    await app.enterText('Food or meal', '100 g cheddar');
+    await app.pressControl('Add 1 item');
+    await app.pressControl('Save food');
+    await app.pressControl('Done');
+    await app.pressControl('Save meal');
+
+    const [food] = await app.readDatabase(listCustomFoods);
+    expect(await listTodayPortions(app)).toEqual([[[food.id, 20]]]);
   });
 
   test('changing a food does not change a meal that was logged with it', async () => {

@@ -13,9 +13,9 @@ async function openMethod(preview, methodLabel, conditions = {}) {
   await preview.pressControl(methodLabel);
 }
 
-async function captureState(page, preview, text, name) {
+async function captureState(page, preview, text, name, options?) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 25_000 });
-  await preview.captureScreen(name);
+  await preview.captureScreen(name, options);
 }
 
 test('camera', async ({ page, preview }) => {
@@ -25,7 +25,7 @@ test('camera', async ({ page, preview }) => {
   await captureState(page, preview, 'Camera access is off', 'capture-camera-denied');
   await preview.pressControl('Open settings');
   await preview.pressControl('Allow everything');
-  await captureState(page, preview, 'Looking for foods', 'capture-photo-progress');
+  await captureState(page, preview, 'Looking for foods', 'capture-photo-progress', { isLoading: true });
   await captureState(page, preview, 'Needs connection', 'capture-photo-timeout');
   await preview.setConditions({ networkMode: 'online' });
   await preview.pressControl('Try again');
@@ -52,6 +52,26 @@ test('photo without food', async ({ page, preview }) => {
   });
   await preview.pressControl('Continue');
   await captureState(page, preview, 'No food found', 'capture-photo-empty');
+});
+
+test('unavailable hardware', async ({ page, preview }) => {
+  await preview.openDemoDiary({ dayCount: 0 });
+  await page.evaluate(() => {
+    const { services } = globalThis.sixleafDev;
+    services.photoSource.selectPhoto = () => Promise.reject(new Error('picker failed'));
+    services.speechRecognizer.findEngine = async () => null;
+    services.Scanner = ({ onError }) => void setTimeout(onError);
+  });
+  await preview.pressControl('Log meal');
+  await preview.pressControl('Photo library');
+  await preview.pressControl('Continue');
+  await captureState(page, preview, 'Could not open that photo', 'capture-picker-failed');
+  await preview.pressControl('Back');
+  await preview.pressControl('Barcode');
+  await captureState(page, preview, 'The camera did not start', 'capture-camera-failed');
+  await preview.pressControl('Back');
+  await preview.pressControl('Voice');
+  await captureState(page, preview, 'Speech is not available', 'capture-voice-unavailable');
 });
 
 test('barcode', async ({ page, preview }) => {

@@ -1,4 +1,4 @@
-import { test } from '../preview';
+import { expect, test } from '../preview';
 
 const LONG_NAME = 'Grandma’s slow-cooked Sunday vegetable and pearl barley casserole with dumplings';
 const THIRTY_FOODS =
@@ -14,8 +14,7 @@ test('a long food name', async ({ preview }) => {
   await preview.pressControl('From grams');
   await preview.enterText('Fructans, in grams', '12');
   await preview.pressControl('Save food');
-  await preview.enterText('Food or meal', 'grandma');
-  await preview.pressControl(/^Grandma’s/);
+  await preview.getControl('Add to meal').waitFor();
   await preview.captureScreen('long-name-food');
   await preview.pressControl('Add to meal');
   await preview.captureScreen('long-name-review');
@@ -43,8 +42,25 @@ test('40 entries in a day', async ({ preview, page }) => {
     await page.getByRole('slider').click();
     await preview.pressControl('Save');
   }
+  await preview.getControl('Log meal').waitFor();
+  await expect(page.getByRole('button', { name: /, \d+ of 10$/ })).toHaveCount(40);
   await preview.scrollToText(/^Other$/);
   await preview.captureScreen('forty-entries');
+});
+
+test('a slow start', async ({ preview, page }) => {
+  await preview.openDemoDiary({ dayCount: 18 });
+  await preview.waitUntilLoaded();
+  await page.evaluate(() => {
+    const { database } = globalThis.sixleafDev.services;
+    const { runQuery } = database;
+    // Only the settings and the stored draft load, which the app needs before it shows Today.
+    database.runQuery = (task) =>
+      ['getSettings', 'findMealDraft'].includes(task.name) ? runQuery(task) : new Promise(() => undefined);
+    return globalThis.sixleafDev.restartApp();
+  });
+  await page.getByLabel('Loading').waitFor();
+  await preview.captureScreen('today-loading', { isLoading: true });
 });
 
 test('storage failures', async ({ preview, page }) => {
@@ -68,6 +84,8 @@ test('links that lead nowhere', async ({ preview }) => {
   await preview.openDemoDiary({ dayCount: 0 });
   await preview.openPath('/meal/missing');
   await preview.captureScreen('meal-not-found');
+  await preview.openPath('/capture/finish?mealId=missing');
+  await preview.captureScreen('capture-nothing-to-finish');
   await preview.openPath('/no-such-page');
   await preview.captureScreen('page-not-found');
 });

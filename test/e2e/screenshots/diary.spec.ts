@@ -10,6 +10,7 @@ test('first run', async ({ preview }) => {
   await preview.captureScreen('welcome-phase');
   await preview.pressControl('Continue');
   await preview.pressControl('Skip');
+  await preview.getControl('Log meal').waitFor();
   await preview.captureScreen('today-empty');
   await preview.pressControl('Log meal');
   await preview.captureScreen('log-empty');
@@ -35,6 +36,14 @@ test('today and its sheets', async ({ preview }) => {
   await preview.captureScreen('today-past-undo');
 });
 
+test('week ten', async ({ preview }) => {
+  await preview.openDemoDiary({ dayCount: 68 });
+  await preview.captureScreen('today-week-ten');
+  await preview.pressControl('Log meal');
+  await preview.scrollToText('Eat again');
+  await preview.captureScreen('log-week-ten');
+});
+
 test('symptom entry', async ({ preview, page }) => {
   await preview.openDemoDiary({ dayCount: 0 });
   await preview.pressControl('Log symptom');
@@ -52,8 +61,10 @@ test('search, amount sheet and Meal Review', async ({ preview }) => {
   await preview.pressControl('Manual');
   await preview.captureScreen('search-browse');
   await preview.enterText('Food or meal', 'xyzzy');
+  await preview.getControl('Create a food').waitFor();
   await preview.captureScreen('search-no-result');
   await preview.enterText('Food or meal', 'milk');
+  await preview.getControl(/^Milk, whole/).waitFor();
   await preview.captureScreen('search');
   await preview.pressControl(/^Milk, whole/);
   await preview.captureScreen('food');
