@@ -22,6 +22,8 @@ export const INDUSTRIAL_INGREDIENTS: IndustrialIngredient[] = [
   { pattern: /^(?:isomalt|maltitol|xylitol|lactitol|e953|e965i{0,2}|e966|e967)(?: syrup)?$/, amountsG: {} },
   // Invert syrup has no more fructose than glucose: BLS 4.0 S124000.
   { pattern: /^(?:partially )?invert(?:ed)? (?:cane )?(?:sugar|sugar syrup|syrup)$/, amountsG: {} },
+  // Unlike the catalogue's grapes, the juice has excess fructose: USDA SR Legacy 173042.
+  { pattern: /^(?:(?:white|red|concord) )?grape juice$/, amountsG: { fructose: 0.55 } },
   // BLS 4.0 M886000 and M887000.
   { pattern: /^(?:(?:dried|powder) buttermilk|buttermilk powder)$/, amountsG: { lactose: 42.1 } },
   {

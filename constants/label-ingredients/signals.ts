@@ -44,7 +44,7 @@ export const SIGNALS: Signal[] = [
     subgroup: 'fructan',
     isNeverLow: true,
     pattern: matchWords([
-      'onion|garlic|shallot|eschallot|eshallot|echalion|scallion',
+      'onion|garlic|shallot|eschallot|eshallot|echalion|scallion|allium',
       'inulin|chicory|fos|scfos|fructan|oligo ?fructose|(?:fructo|fructose) ?oligo ?saccharide|agave fib(?:re|er)',
     ]),
   },

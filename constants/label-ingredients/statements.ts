@@ -27,6 +27,11 @@ export const ADVISORY_PATTERN = new RegExp(
   'i',
 );
 
+/** A statement that lists what the product lacks. */
+export const DENIAL_PATTERN = /\b(?:free|contains? no|(?:not|doesn.t) contain|avoiding)\b/i;
+
+export const ALLIUM_PATTERN = /\b(?:onion|garlic|shallot|leek)s?\b/i;
+
 /** A sentence that only summarises the list: "Milk chocolate contains cocoa solids 30% minimum". */
 export const COMPOSITION_STATEMENT_PATTERN =
   /\b(?:(?:cocoa|milk) solids\b.{0,20}\bmin|chocolate contains\b|total \w+ content|(?:signifies|denotes|indicates)\b)/i;

@@ -82,7 +82,6 @@ export const NEUTRAL_PHRASES = [
 /** Foods whose name looks like another food with a neutral word, but whose FODMAP content differs. */
 export const DISTINCT_FOOD_NAMES = [
   'french toast',
-
   'french onion',
   'baked oats',
   'baked oatmeal',
@@ -98,4 +97,12 @@ export const DISTINCT_FOOD_NAMES = [
   'chicken fried',
   'cheese ball',
   'chicken patty',
+  'fresh cheese',
+  'frozen coffee',
+  'greek potatoes',
+  'indian potatoes',
+  'spanish potatoes',
+  'spicy mayonnaise',
+  'stewed tomatoes',
+  'white chilli',
 ];

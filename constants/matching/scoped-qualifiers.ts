@@ -22,8 +22,14 @@ const PASTA =
 export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
   {
     scope: `${FRUIT}; ${VEGETABLES}; ${MEAT}; Fish and seafood; Cheese; Herbs; Spices; Oils and fats; Nuts and seeds; Alcohol`,
-    words: `style american australian british californian chilean danish dutch english french german greek indian irish
-      italian japanese korean mexican new zealand norwegian polish scottish spanish turkish vermont vietnamese welsh asian`,
+    words:
+      'american australian british californian chilean danish dutch english irish new zealand norwegian scottish vermont welsh',
+  },
+  // Before plain meat or fish, a cuisine names a seasoned dish: "Korean beef".
+  {
+    scope: `${FRUIT}; ${VEGETABLES}; bacon; ham; sausage; salami; Cheese; Herbs; Spices; Oils and fats; Nuts and seeds; Alcohol`,
+    words:
+      'style asian french german greek indian italian japanese korean mexican polish spanish turkish vietnamese',
   },
   {
     scope: `${FRUIT}; ${VEGETABLES}`,
@@ -65,7 +71,7 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
       'russet yukon gold idaho maris piper king edward desiree charlotte fingerling waxy floury starchy baking bliss jersey royal',
   },
   { scope: 'onion', words: 'vidalia pearl bermuda walla maui cooking' },
-  { scope: 'garlic', words: 'clove head  bulb pressed' },
+  { scope: 'garlic', words: 'clove head bulb pressed' },
   { scope: 'ginger; turmeric', words: 'root ground dried powder powdered thumb knob' },
   { scope: 'cucumber', words: 'kirby persian hothouse lebanese' },
   { scope: 'courgette', words: 'summer' },
@@ -173,7 +179,6 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
     scope: 'stock; stock-cube; gravy',
     words: 'chicken beef vegetable turkey fish lamb veal pork brown rich instant seasoned',
   },
-
   {
     scope: 'hot-sauce; hoisin-sauce; soy-sauce; salsa; pesto; worcestershire-sauce; ketchup',
     words: 'sauce',
@@ -200,6 +205,23 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
   { scope: 'Alcohol', words: 'dry light table draught draft' },
   {
     scope: 'Soups, salads and sides; Main dishes; Pasta, rice and noodle dishes; Breakfasts and sandwiches',
-    words: 'hot restaurant takeaway takeout side double whole',
+    words: 'hot restaurant takeaway takeout side double triple whole dish entree kfc dominos',
   },
+  { scope: 'beef-mince; turkey; pork; lamb', words: '5% 10% 12% 15% 20% 80% 85% 90% 93% 95% fat' },
+  { scope: 'salad-dressing', words: 'low reduced calorie' },
+  // Brands, each neutral only for what it makes.
+  { scope: 'Bread', words: 'warburtons hovis kingsmill helgas schar' },
+  { scope: 'Breakfast cereals; cereal-bar; pancakes', words: 'kashi eggo sanitarium' },
+  { scope: 'pasta-sauce; salsa; pesto', words: 'prego dolmio leggos pace' },
+  { scope: PASTA, words: 'barilla' },
+  {
+    scope: 'yoghurt-plain; yoghurt-greek; yoghurt-fruit',
+    words: 'chobani fage yoplait dannon danone muller',
+  },
+  { scope: 'biscuits; cookies; crackers', words: 'mcvities arnotts nabisco jacobs' },
+  { scope: 'chocolate-milk; hot-chocolate', words: 'cadbury hersheys galaxy' },
+  { scope: 'crisps; crisps-flavoured', words: 'walkers lays smiths kettle ruffles' },
+  { scope: 'bacon; ham; sausage; salami; hot-dog', words: 'oscar mayer' },
+  { scope: 'orange-juice; fruit-drink; smoothie', words: 'tropicana arizona innocent' },
+  { scope: 'mayonnaise', words: 'hellmanns' },
 ];

@@ -6,7 +6,8 @@ export const CONNECTORS = `and, with, w, plus, or, then, also, but, on, on top o
   covered in, covered with, drizzled with, sprinkled with, smeared with, spread with, seasoned with, sweetened with,
   tossed with, tossed in, mixed with, mixed in, mixed into, filled with, stuffed with, dressed with, garnished with,
   cooked in, cooked with, fried in, fried with, sauteed in, sauteed with, prepared with, dipped in, wrapped in,
-  added to, washed down with, washed it down with, washed down by, paired with, finished with`;
+  added to, washed down with, washed it down with, washed down by, paired with, finished with,
+  not much, not too much, not many, not too many, not a lot of, not only, not just`;
 
 /** Starts the list of a dish's ingredients. */
 export const COMPOSITION_CONNECTORS = `made with, made of, made from, made using, made out of, made up of, using,
@@ -17,7 +18,7 @@ export const COMPOSITION_CONNECTORS = `made with, made of, made from, made using
 export const NARRATION = `i, ive, im, id, we, weve, she, he, they, had, has, have, having, ate, eat, eaten, eating,
   drank, drunk, drinking, made, make, chose, bought, ordered, grabbed, got, enjoyed, consumed, tried, used,
   added, add, put, took, finished, fixed, opened, snacked on, munched on, was, were, is, are, am, be, been, did,
-  went, came, got home, got up, felt, went for, went out for, went with, woke up, going to, want to, decided to, started with, log, please, think, guess,
+  went, came, got home, got up, felt, went for, went out for, stopped for, popped out for, went with, woke up, going to, want to, decided to, started with, log, please, think, guess,
   um, umm, uh, uhh, er, erm, hmm, oh, okay, ok, yeah, yes, you know, lets see, let me see, let me think, basically, actually,
   today, todays, tonight, yesterday, this morning, this afternoon, this evening, last night, that night, earlier, later, later on,
   afterwards, afterward, after that, finally, first, lastly, for breakfast, for brunch, for lunch, for dinner, for supper,
@@ -31,7 +32,9 @@ export const CONTEXT_MARKERS =
 
 /** Starts a food that was not eaten. */
 export const NEGATIONS = `without, w/o, minus, hold the, except, except for, instead of, rather than, skipped, not,
-  didnt have, didnt eat, didnt add, didnt drink, did not have, did not eat, did not add, did not drink, left out, never had`;
+  didnt have, didnt eat, didnt add, didnt drink, did not have, did not eat, did not add, did not drink, left out, never had,
+  didnt use, didnt put, did not use, dont eat, dont drink, do not eat, cant eat, cant have, cannot eat, avoided, avoiding,
+  leave out, left off, picked off, omitted, removed, sans`;
 
 export const SMALL_AMOUNTS = `a little, a little bit, a bit of, bit of, a tiny bit, a touch of, a hint of, a tad,
   a small amount, just a little`;
@@ -56,7 +59,7 @@ export const FILLING_WORDS = `ham cheese egg bacon sausage chicken turkey beef s
 
 /** Names that contain a connector and may be missing from the catalogue. */
 export const FIXED_NAMES = `sweet and sour, hot and sour, salt and vinegar, salt and pepper squid, surf and turf,
-  bubble and squeak,  cookies and cream, toad in the hole, pigs in blankets, corn on the cob, chicken a la king,
+  bubble and squeak, cookies and cream, toad in the hole, pigs in blankets, corn on the cob, chicken a la king,
   mac and cheese, macaroni and cheese, fish and chips, bread and butter pudding, peanut butter and jelly, peanut butter and jam,
   roast dinner, sunday roast, english breakfast, cooked breakfast, fry up, take out, pot roast`;
 

@@ -19,12 +19,13 @@ const VARIANTS_BY_TERM: Record<string, string> = {
   // Onion greens are not green onions.
   greens: 'greens',
   half: 'halves',
-
   hummus: 'houmous humous hommus hoummos',
   leaf: 'leaves',
   liquorice: 'licorice',
   loaf: 'loaves',
   mayonnaise: 'mayo',
+  // Mints are sweets, not the herb.
+  mints: 'mints',
   mousse: 'mousses',
   omelette: 'omelet',
   lasagne: 'lasagna',

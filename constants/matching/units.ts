@@ -143,11 +143,12 @@ export const RECIPE_LABEL_RULES: readonly UnitLabelRule[] = [
   { name: 'pepper', units: ['count', 'cup', 'slice', 'handful', 'pound'], label: 'bell pepper' },
   { name: 'red pepper', units: ['teaspoon', 'pinch', 'dash'], label: 'red pepper flakes' },
   { name: 'stock', units: ['cube'], label: 'stock cube' },
+  { name: 'chilli', units: ['bowl', 'plate', 'can', 'serving'], label: 'chilli con carne' },
 ];
 
 export const MEAL_LABEL_RULES: readonly UnitLabelRule[] = [
   ...RECIPE_LABEL_RULES,
-  { name: 'chilli', units: ['bowl', 'plate', 'can', 'cup', 'serving'], label: 'chilli con carne' },
+  { name: 'chilli', units: ['cup'], label: 'chilli con carne' },
   { name: 'chip', units: ['bag', 'package', 'handful'], label: 'potato chips' },
   { name: 'cocoa', units: ['cup', 'mug', 'glass'], label: 'hot cocoa' },
   { name: 'squash', units: ['glass'], label: 'orange squash' },

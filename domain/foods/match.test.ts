@@ -33,6 +33,8 @@ describe('matchFood', () => {
     ['chopped dried apricots', 'apricots-dried'],
     ['cold lactose-free milk', 'milk-lactose-free'],
     ['garlic-infused olive oil', 'garlic-infused-oil'],
+    ['wings', 'fried-chicken'],
+    ['calamari', 'battered-fish'],
     ['sliced peppers', 'pepper-red'],
     ['milk chocolate', 'chocolate-milk'],
     ['chocolate milk', 'hot-chocolate'],
@@ -49,6 +51,12 @@ describe('matchFood', () => {
     'dried mango',
     'honey roasted peanuts',
     'vegan cheese',
+    'Korean beef',
+    'Greek potatoes',
+    'spicy mayo',
+    'stewed tomatoes',
+    'balsamic glaze',
+    'mints',
   ])('refuses to drop a word that changes the FODMAP content of "%s"', (label) => {
     expect(matchId(label)).toBeNull();
   });

@@ -18,13 +18,14 @@ export interface FoodMention {
   amount: Amount;
   /** The last word that joins the food to the one before it: "with" in "coffee with milk". Empty in a list. */
   connector: string;
-  /** True for a food split from a run of words that could also be one dish: "lemon garlic prawns". */
+  /** True when the words could also name another food, as "lemon garlic prawns" could name one dish. */
   isAmbiguous?: boolean;
 }
 
 const SALAD_LEAF_TERMS = createTermSet(SALAD_LEAF_WORDS);
 const ALLIUM_TERMS = ['onion', 'garlic'];
 const PRODUCT_CLAIM_TERMS = createTermSet('sugar fat salt added lactose gluten dairy alcohol');
+const PROPER_NAME_PATTERN = /^\p{Lu}|['’]s$/u;
 const MAX_RUN_NAME_LENGTH = 4;
 const MAX_RUN_LENGTH = 30;
 
@@ -43,7 +44,15 @@ function continuesNegation(phrase: Phrase): boolean {
   return phrase.boundary === 'or' || (isAllium && (phrase.boundary === 'and' || phrase.boundary === 'comma'));
 }
 
-function removeNegatedPhrases(phrases: readonly Phrase[]): Phrase[] {
+/** Returns the foods that follow the negated one in unpunctuated speech: the fries of "burger no onion fries". */
+function listPhrasesAfterNegatedFood(index: FoodIndex, phrase: Phrase): Phrase[] {
+  if (matchTokens(index, phrase.nameTokens)) return [];
+  return splitPhraseNames(index, phrase)
+    .slice(1)
+    .map((nameTokens) => ({ boundary: 'none', boundaryTokens: [], amount: null, nameTokens }));
+}
+
+function removeNegatedPhrases(index: FoodIndex, phrases: readonly Phrase[]): Phrase[] {
   let isNegated = false;
   return phrases.flatMap((phrase) => {
     const { boundary, boundaryTokens, nameTokens, amount } = phrase;
@@ -51,7 +60,7 @@ function removeNegatedPhrases(phrases: readonly Phrase[]): Phrase[] {
     // "No" before an amount is a correction: "two eggs, no three eggs".
     isNegated =
       boundary === 'negation' || (boundary === 'no' && !amount) || (isNegated && continuesNegation(phrase));
-    return isNegated ? [] : [phrase];
+    return isNegated ? listPhrasesAfterNegatedFood(index, phrase) : [phrase];
   });
 }
 
@@ -74,11 +83,16 @@ function splitFoodRun(index: FoodIndex, tokens: readonly Token[]): Token[][] | n
   return null;
 }
 
+/** Returns the names of the foods in `phrase`, or none if it names a dish or has an unknown word. */
+function splitPhraseNames(index: FoodIndex, phrase: Phrase): Token[][] {
+  const isDish = DISH_TERMS.has(getLastTerm(phrase)) || getLastTerm(phrase) === 'salad';
+  if (isDish || phrase.nameTokens.length > MAX_RUN_LENGTH) return [];
+  return splitFoodRun(index, phrase.nameTokens) ?? [];
+}
+
 /** Two foods side by side are usually one dish ("banana bread"), unless the first is a plural. */
 function findListedNames(index: FoodIndex, phrase: Phrase): Token[][] | null {
-  const isDish = DISH_TERMS.has(getLastTerm(phrase)) || getLastTerm(phrase) === 'salad';
-  if (isDish || phrase.nameTokens.length > MAX_RUN_LENGTH) return null;
-  const names = splitFoodRun(index, phrase.nameTokens) ?? [];
+  const names = splitPhraseNames(index, phrase);
   const startsWithPlural = names[0]?.slice(-1).some(({ word, term }) => word.endsWith('s') && word !== term);
   return names.length > 2 || startsWithPlural ? names : null;
 }
@@ -91,13 +105,13 @@ function createMention(
 ): FoodMention {
   const amount = statedAmount ?? { ...NO_AMOUNT, size: SIZE_BY_WORD.get(getWord(tokens, 0)) ?? null };
   const label = resolveLabel(index, joinTokens(tokens), amount, MEAL_LABEL_RULES);
-  return { label, food: matchFood(index, label), amount, connector };
+  // With no amount, "chilli" can be the pepper or the stew.
+  const isAmbiguous = !statedAmount && tokens.length === 1 && tokens[0]?.term === 'chilli';
+  return { label, food: matchFood(index, label), amount, connector, isAmbiguous };
 }
 
 function createMentions(index: FoodIndex, phrase: Phrase): FoodMention[] {
   const { nameTokens, amount, boundary, boundaryTokens } = phrase;
-  // What follows "from" is a shop or a restaurant, even if it has the name of a food.
-  if (getWord(boundaryTokens, 0) === 'from') return [];
   const isJoined = boundary === 'connector' || boundary === 'composition';
   const connector = isJoined ? getWord(boundaryTokens, boundaryTokens.length - 1) : '';
   const mention = createMention(index, nameTokens, amount, connector);
@@ -119,11 +133,32 @@ function isRestated(index: FoodIndex, phrase: Phrase, next: Phrase | undefined):
   return food !== null && food === matchTokens(index, next.nameTokens);
 }
 
+/** Returns true when `phrase` only says where a food came from: "from Chili's", "pizza from a large pizza". */
+function isOrigin(index: FoodIndex, phrase: Phrase, previous: Phrase | undefined): boolean {
+  if (getWord(phrase.boundaryTokens, 0) !== 'from') return false;
+  const isSameFood = matchTokens(index, phrase.nameTokens) === matchTokens(index, previous?.nameTokens ?? []);
+  return isSameFood || PROPER_NAME_PATTERN.test(joinTokens(phrase.nameTokens));
+}
+
+/** In "went to the pub for scampi" no food precedes "for", so what follows it is the meal, not a remark. */
+function promoteMealRemark(phrases: readonly Phrase[]): Phrase[] {
+  return phrases.map((phrase, phraseIndex) => {
+    const isMeal =
+      getWord(phrase.boundaryTokens, 0) === 'for' &&
+      phrases[phraseIndex + 1]?.boundary !== 'sentence' &&
+      phrases.slice(0, phraseIndex).every(({ boundary }) => boundary === 'context');
+    return isMeal ? { ...phrase, boundary: 'sentence' } : phrase;
+  });
+}
+
 /** Lists the foods that `text` says were eaten, in order. */
 export function findFoodMentions(index: FoodIndex, text: string): FoodMention[] {
-  const phrases = removeNegatedPhrases(mergePhrases(index, splitPhrases(index, text)));
+  const phrases = promoteMealRemark(
+    removeNegatedPhrases(index, mergePhrases(index, splitPhrases(index, text))),
+  );
   const mentions = phrases.flatMap((phrase, position) => {
     const next = phrases[position + 1];
+    if (isOrigin(index, phrase, phrases[position - 1])) return [];
     return isDescribedByIngredients(phrase, next) || isRestated(index, phrase, next)
       ? []
       : createMentions(index, phrase);

@@ -25,6 +25,8 @@ export interface Phrase {
   boundary: Boundary;
   boundaryTokens: Token[];
   amount: Amount | null;
+  /** True when "each" follows the amount. */
+  isAmountEach?: boolean;
   nameTokens: Token[];
 }
 
@@ -57,7 +59,7 @@ const BOUNDARY_BY_TEXT = new Map<string, Boundary>([
   ...listBoundaries([',', ':', '(', ')', '-', '+', '/', '•'], 'comma'),
   ...listBoundaries(['and'], 'and'),
   ...listBoundaries(['or', 'nor'], 'or'),
-  ['no', 'no'],
+  ...listBoundaries(['no', 'no added'], 'no'),
 ]);
 const FIXED_NAME_TEXTS = new Set(splitList(FIXED_NAMES));
 const SMALL_AMOUNT_TEXTS = new Set(splitList(SMALL_AMOUNTS));
@@ -188,6 +190,7 @@ export function splitPhrases(index: FoodIndex, text: string): Phrase[] {
         (token) => isContent(token) && (!isQualifierTerm(token.term) || index.headTerms.has(token.term)),
       );
     }
+    if (amount) phrase.isAmountEach = getWord(tokens, position) === 'each';
   }
   return phrases.map((each) => ({ ...each, nameTokens: trimTokens(each.nameTokens, isContent) }));
 }

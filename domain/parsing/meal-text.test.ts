@@ -29,6 +29,11 @@ describe('the foods of a description', () => {
     ['a claim after the name', 'pasta, which was gluten free', ['pasta-gluten-free-cooked']],
     ['a unit that selects the food', 'a can of tomatoes and 2 peppers', ['tomatoes-canned', 'pepper-red']],
     ['line breaks', 'rice\r\ncarrots\n', ['rice-white-cooked', 'carrot']],
+    ['an ingredient after "from"', 'a smoothie from mango', ['smoothie', 'mango']],
+    ['a restaurant with the name of a food', 'fries from Chili’s', ['fries']],
+    ['the whole that a part came from', 'two slices of pizza from a large pizza', ['pizza-cheese']],
+    ['an unknown meal after "for"', 'went to the pub for tapas', ['tapas']],
+    ['an occasion after "for"', 'cake for my birthday', ['cake']],
     ['no food', 'I didn’t eat anything', []],
   ])('handles %s', (_, text, expected) => {
     expect(parseFoods(text)).toEqual(expected);
@@ -40,6 +45,11 @@ describe('the foods of a description', () => {
     ['tacos with no onion and garlic', ['tacos']],
     ['a burger without onion and fries', ['burger', 'fries']],
     ['no sugar yogurt', ['no sugar yogurt']],
+    ['milk, not lactose free', ['milk-whole']],
+    ['burger no onion fries', ['burger', 'fries']],
+    ['rice with no added garlic', ['rice-white-cooked']],
+    ['I don’t eat onion so I had rice', ['rice-white-cooked']],
+    ['chicken and not much rice', ['chicken-breast', 'rice-white-cooked']],
   ])('leaves out only what "%s" negates', (text, expected) => {
     expect(parseFoods(text)).toEqual(expected);
   });
@@ -69,6 +79,9 @@ describe('the portions of a description', () => {
     ['rice 150g chicken 200g', [150, 200]],
     ['rice, about 90 grams', [90]],
     ['two eggs, no wait, three eggs', [150]],
+    ['3 eggs, 60 g each', [180]],
+    ['100 g each of rice and beans', [100, 100]],
+    ['a pizza but I only ate half', [225]],
     ['100 g dry pasta', [240]],
     ['tea with oat milk', [237, 30]],
     ['rice', [180]],
@@ -87,6 +100,10 @@ describe('the portions of a description', () => {
     expect(parseMealText(index, 'lemon garlic prawns').map(({ confidence }) => confidence)).toEqual([
       0.5, 0.5, 0.5,
     ]);
+  });
+
+  it('gives low confidence to chilli with no amount, which can be the pepper or the stew', () => {
+    expect(parseMealText(index, 'I had chili')[0].confidence).toBe(0.5);
   });
 
   it('is more confident of a stated amount than of a guessed one', () => {

@@ -3,7 +3,7 @@ import type { Food } from '../foods/food';
 import { isQualifierTerm } from '../foods/qualifiers';
 import { matchFood, type FoodIndex } from '../foods/search';
 import { createTermSet } from '../foods/terms';
-import { isMeasurementUnit } from './amount';
+import { isMeasurementUnit, NO_AMOUNT, type Amount } from './amount';
 import type { Phrase } from './meal-phrases';
 import { joinTokens, splitTokens, type Token } from './tokens';
 
@@ -65,6 +65,7 @@ function joinNames(first: Phrase, second: Phrase): Token[] {
 /** Returns true when two neighbouring phrases name one food. */
 function isSameFood(index: FoodIndex, first: Phrase, second: Phrase): boolean {
   if (second.amount || first.nameTokens.length === 0 || second.nameTokens.length === 0) return false;
+  if (second.boundary === 'negation' || second.boundary === 'no') return false;
   // "Pasta, which was gluten free".
   if (getLastTerm(second) === 'free' && second.nameTokens.length === 2) return true;
   if (second.boundary !== 'and' && second.boundary !== 'comma') return false;
@@ -98,12 +99,27 @@ function isTrailingAmount(previous: Phrase, { amount, boundary }: Phrase): boole
   );
 }
 
+/** Multiplies the two amounts of "3 eggs, 60 g each" or "a pizza but I ate half". Null for any other pair. */
+function multiplyAmounts(previous: Phrase, { amount, isAmountEach, boundary }: Phrase): Amount | null {
+  if (!amount?.quantity) return null;
+  const quantity = (previous.amount?.quantity ?? 1) * amount.quantity;
+  if (isAmountEach && !isMeasurementUnit(previous.amount?.unit ?? null)) return { ...amount, quantity };
+  const isShareEaten = boundary === 'sentence' && amount.unit === null && amount.quantity < 1;
+  return isShareEaten ? { ...(previous.amount ?? NO_AMOUNT), quantity } : null;
+}
+
 /** Gives each amount to the name before it in "rice 150 g chicken 200 g" and "rice, about 150 g". */
 function attachTrailingAmounts(phrases: readonly Phrase[]): Phrase[] {
   const namedPhrases: Phrase[] = [];
   for (const phrase of phrases) {
     if (phrase.nameTokens.length > 0) {
       namedPhrases.push({ ...phrase });
+      continue;
+    }
+    const previous = namedPhrases[namedPhrases.length - 1];
+    const multipliedAmount = previous && multiplyAmounts(previous, phrase);
+    if (multipliedAmount) {
+      previous.amount = multipliedAmount;
       continue;
     }
     let runStart = namedPhrases.length - 1;
@@ -118,7 +134,17 @@ function attachTrailingAmounts(phrases: readonly Phrase[]): Phrase[] {
   return namedPhrases;
 }
 
+/** Gives the amount of "100 g each of rice and beans" to every food of the list. */
+function distributeAmounts(phrases: readonly Phrase[]): Phrase[] {
+  let sharedAmount: Amount | null = null;
+  return phrases.map((phrase) => {
+    const isListed = !phrase.amount && (phrase.boundary === 'and' || phrase.boundary === 'comma');
+    if (!isListed) sharedAmount = phrase.isAmountEach ? phrase.amount : null;
+    return isListed ? { ...phrase, amount: sharedAmount } : phrase;
+  });
+}
+
 /** Merges the phrases that describe one food, so that each remaining phrase has a name. */
 export function mergePhrases(index: FoodIndex, phrases: readonly Phrase[]): Phrase[] {
-  return attachTrailingAmounts(joinSplitNames(index, removeEmptyPhrases(phrases)));
+  return distributeAmounts(attachTrailingAmounts(joinSplitNames(index, removeEmptyPhrases(phrases))));
 }

@@ -54,6 +54,7 @@ describe('statements', () => {
     'Rice, salt. No onion, no garlic.',
     'Rice, butter. Contains: milk, soy.',
     'Rice, salt. Not suitable for people with a milk or wheat allergy.',
+    'Rice, salt. Free from gluten, onion and garlic.',
     'Rice, salt. No artificial colours, flavours or preservatives.',
   ])('finds nothing in %j', (text) => {
     expect(detectFodmapIngredients(text)).toEqual([]);
@@ -62,6 +63,7 @@ describe('statements', () => {
   test.each([
     'Rice (may contain wheat), onion',
     'May contain milk. Rice, onion',
+    'Rice, no artificial colours, onion',
     'May contain milk\nIngredients: rice, onion',
     'Rice. Contains 2% or less of: salt, onion.',
     'Free From Pasta (maize flour, onion)',

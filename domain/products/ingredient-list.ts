@@ -1,7 +1,7 @@
 import { MINOR_INGREDIENTS_PATTERN } from '../../constants/label-ingredients/statements';
 import { getIngredientName, isAllergenName, type LabelIngredient } from './ingredient';
 import { findFodmapFreeKind, isDescriptorName, isQualifierName } from './ingredient-vocabulary';
-import { removeStatement, splitTokens, tokenizeLabel, type LabelToken } from './label-tokens';
+import { removeStatement, splitAtDelimiter, tokenizeLabel, type LabelToken } from './label-tokens';
 
 const PERCENT_PATTERN = /(<)? ?\b(\d{1,3}(?:[.,]\d{1,15})?) ?%/;
 
@@ -22,7 +22,7 @@ function appendText(ingredient: LabelIngredient, labelText: string): void {
 
 /** Brackets hold the ingredient's percentage, a qualifier such as "dried", or its sub-ingredients. */
 function appendGroup(ingredient: LabelIngredient, group: readonly LabelToken[]): void {
-  const entries = splitTokens(group, '.').flatMap(parseSentence);
+  const entries = splitAtDelimiter(group, '.').flatMap(parseSentence);
   const [firstEntry] = entries;
   if (firstEntry && isQualifierName(firstEntry.name)) ingredient.percent ??= firstEntry.percent;
   if (entries.every(({ name, children }) => isQualifierName(name) && children.length === 0)) {
@@ -59,8 +59,8 @@ function parseEntry(tokens: readonly LabelToken[]): LabelIngredient[] {
 function parseClause(tokens: readonly LabelToken[]): LabelIngredient[] {
   const ingredients: LabelIngredient[] = [];
   let currentList = ingredients;
-  for (const entryTokens of splitTokens(tokens, ',')) {
-    const [entries = [], ...laterParts] = splitTokens(entryTokens, ':').map(parseEntry);
+  for (const entryTokens of splitAtDelimiter(tokens, ',')) {
+    const [entries = [], ...laterParts] = splitAtDelimiter(entryTokens, ':').map(parseEntry);
     const heading = entries.at(-1);
     const members = laterParts.flat();
     if (!heading || members.length === 0 || isDescriptorName(heading.name)) {
@@ -84,7 +84,7 @@ function parseClause(tokens: readonly LabelToken[]): LabelIngredient[] {
 }
 
 function parseSentence(tokens: readonly LabelToken[]): LabelIngredient[] {
-  return splitTokens(removeStatement(tokens), ';').flatMap(parseClause);
+  return splitAtDelimiter(removeStatement(tokens), ';').flatMap(parseClause);
 }
 
 /** Removes "Contains: milk, wheat" and "Wheat, gluten and dairy free", which add no ingredient. */
@@ -113,6 +113,6 @@ function removeUnnamedEntries(entries: readonly LabelIngredient[]): LabelIngredi
 
 /** Parses a label's ingredient list into a tree, without its advisory and allergen statements. */
 export function parseIngredientList(labelText: string): LabelIngredient[] {
-  const sentences = splitTokens(tokenizeLabel(labelText), '.').map(parseSentence);
+  const sentences = splitAtDelimiter(tokenizeLabel(labelText), '.').map(parseSentence);
   return removeUnnamedEntries(sentences.flatMap(removeAllergenStatement));
 }

@@ -1,6 +1,8 @@
 import {
   ADVISORY_PATTERN,
+  ALLIUM_PATTERN,
   COMPOSITION_STATEMENT_PATTERN,
+  DENIAL_PATTERN,
   LIST_HEADING_PATTERN,
 } from '../../constants/label-ingredients/statements';
 
@@ -63,7 +65,7 @@ function nestTokens(texts: readonly string[]): LabelToken[] {
   return [...openGroups, tokens].flatMap((group) => [...group, ',']);
 }
 
-export function splitTokens(tokens: readonly LabelToken[], delimiter: string): LabelToken[][] {
+export function splitAtDelimiter(tokens: readonly LabelToken[], delimiter: string): LabelToken[][] {
   const parts: LabelToken[][] = [[]];
   for (const token of tokens) {
     if (token === delimiter) parts.push([]);
@@ -72,13 +74,24 @@ export function splitTokens(tokens: readonly LabelToken[], delimiter: string): L
   return parts;
 }
 
+/** A missing full stop must not hide the onion of "rice, no artificial colours, onion". */
+function listAlliumsAfterStatement(statement: string, laterTokens: readonly LabelToken[]): LabelToken[] {
+  if (DENIAL_PATTERN.test(statement)) return [];
+  return laterTokens
+    .filter((token) => typeof token === 'string' && ALLIUM_PATTERN.test(token) && !DENIAL_PATTERN.test(token))
+    .flatMap((token) => [',', token]);
+}
+
 /** Cuts a sentence where a statement such as "may contain" starts. */
 export function removeStatement(sentence: readonly LabelToken[]): LabelToken[] {
   const keptTokens: LabelToken[] = [];
-  for (const token of sentence) {
+  for (const [tokenIndex, token] of sentence.entries()) {
     if (typeof token === 'string') {
       const startIndex = token.search(ADVISORY_PATTERN);
-      if (startIndex >= 0) return [...keptTokens, token.slice(0, startIndex)];
+      if (startIndex >= 0) {
+        const alliums = listAlliumsAfterStatement(token.slice(startIndex), sentence.slice(tokenIndex + 1));
+        return [...keptTokens, token.slice(0, startIndex), ...alliums];
+      }
       if (COMPOSITION_STATEMENT_PATTERN.test(token)) continue;
     }
     keptTokens.push(token);

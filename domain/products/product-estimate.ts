@@ -22,12 +22,17 @@ export interface ProductEstimate extends IngredientEstimate {
 }
 
 const CHEESE_OR_BUTTER_PATTERN = new RegExp(`\\b(?:cheeses?|butters?|${LOW_LACTOSE_CHEESES})\\b`, 'i');
+const FERMENTED_CABBAGE_PATTERN = /sauerkraut|choucroute|kimchi/i;
 /** A cheese or butter with at most this much sugar per 100 g has lost its milk's lactose. */
 const MAX_LOW_LACTOSE_SUGARS_G = 1;
 
-function isLowLactoseDairy({ name, categories, nutrientsG }: Product): boolean {
-  const isCheeseOrButter = CHEESE_OR_BUTTER_PATTERN.test([name, ...categories].join(' '));
-  return isCheeseOrButter && (nutrientsG.sugars ?? Infinity) <= MAX_LOW_LACTOSE_SUGARS_G;
+function isDescribedAs({ name, categories }: Product, pattern: RegExp): boolean {
+  return pattern.test([name, ...categories].join(' '));
+}
+
+function isLowLactoseDairy(product: Product): boolean {
+  const isCheeseOrButter = isDescribedAs(product, CHEESE_OR_BUTTER_PATTERN);
+  return isCheeseOrButter && (product.nutrientsG.sugars ?? Infinity) <= MAX_LOW_LACTOSE_SUGARS_G;
 }
 
 /** "Noodles with soy sauce" also ends with the words, but is not the sauce. */
@@ -96,6 +101,9 @@ export function estimateProduct(index: FoodIndex, product: Product, servingG: nu
     const statedAmountG = getStatedAmount(product, subgroup);
     if (statedAmountG !== null) return { amountG: statedAmountG, basis: 'label', source };
     if (subgroup === 'lactose' && hasNoLactose) return { amountG: 0, basis: 'label', source };
+    // The label lists only cabbage and salt, but fermentation turns the cabbage's fructose into mannitol.
+    if (subgroup === 'mannitol' && isDescribedAs(product, FERMENTED_CABBAGE_PATTERN))
+      return createUnknownAmount('Fermenting cabbage makes mannitol');
 
     const estimate = amounts[subgroup];
     // Stated inulin leaves out the fructans of other ingredients, so it only raises the estimate.

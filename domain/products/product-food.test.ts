@@ -31,6 +31,18 @@ describe('plain products', () => {
   });
 });
 
+describe('products that differ from their plain ingredient', () => {
+  test('leaves the mannitol of sauerkraut unknown', () => {
+    expect(
+      createFood({ product_name: 'Sauerkraut', ingredients_text: 'Cabbage, salt' }).amountsG.mannitol,
+    ).toBeNull();
+  });
+
+  test('gives grape juice its own excess fructose', () => {
+    expect(createLabelFood('Grape juice').amountsG.fructose).toBeCloseTo(0.55);
+  });
+});
+
 describe('stated nutrients', () => {
   test('reads a value given as text', () => {
     expect(createFood({ nutriments: { lactose_100g: '4.7' } }).amountsG.lactose).toBe(4.7);

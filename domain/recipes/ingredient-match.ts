@@ -15,12 +15,14 @@ export interface IngredientMatch {
 /** A note with one of these terms describes a different product: "milk (lactose-free)". */
 const PRODUCT_CHANGE_TERMS = createTermSet('free lactose gluten infused vegan flavoured fodmap');
 /** A note with one of these terms may add FODMAPs, or limit the part that is used. */
-const CONTENT_HINT_TERMS = createTermSet('garlic onion honey syrup part top');
+const CONTENT_HINT_TERMS = createTermSet('garlic onion honey syrup part top marinated marinade stuffed');
 /** In a note, these terms say what the cook does, not what was bought: "potatoes, mashed". */
 const PREPARATION_TERMS = createTermSet('mashed fried whipped scrambled dried ground stewed pureed');
-const FORM_PATTERN = /^(dried|canned|tinned|pickled|candied|sweetened)$/i;
+const FORM_PATTERN = /^((freeze|sun)[ -]?dried|dried|canned|tinned|pickled|candied|sweetened)$/i;
 /** A note that offers a choice: "gluten-free if needed". The line keeps its own food, as the safer assumption. */
 const OPTION_PATTERN = /\b(or|if|use|preferably|ideally|optional|such|like|substitute|sub|for)\b/i;
+/** A note about the part that is thrown away: "tops trimmed" must not select the green tops. */
+const DISCARD_PATTERN = /\b(trimmed|removed|discarded|off)\b/i;
 /** After "A or B", these terms may belong to both alternatives: "corn or canola oil". */
 const SHARED_HEAD_TERMS =
   createTermSet(`oil stock broth juice flour sauce vinegar jelly jam powder paste puree
@@ -70,6 +72,7 @@ export function matchIngredient(index: FoodIndex, line: IngredientLine): Ingredi
 
   const definiteNotes = line.notes.filter((note) => !OPTION_PATTERN.test(note));
   const notedFood = definiteNotes
+    .filter((note) => !DISCARD_PATTERN.test(note))
     .filter((note) => !splitTerms(note).every((term) => isNeutralTerm(term) || PREPARATION_TERMS.has(term)))
     .map((note) => matchFood(index, `${note} ${name}`))
     .find((food) => food && food !== match?.food);

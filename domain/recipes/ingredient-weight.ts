@@ -19,6 +19,7 @@ const COOKED_TERMS = createTermSet(
 );
 const DRY_TERMS = createTermSet('dry dried uncooked raw soaked');
 const PULSE_CATEGORIES = ['Beans', 'Lentils and chickpeas'];
+const PACKAGE_UNITS = ['package', 'bag', 'box', 'carton', 'container', 'pot'];
 const UNDRAINED_FOOD_IDS = ['baked-beans', 'refried-beans', 'tomatoes-canned'];
 
 /** Prefers a stated mass, such as the 65 g of "1/2 cup (65 g) flour", to a volume or a count. */
@@ -74,6 +75,9 @@ export function weighIngredient(food: Food | null, line: IngredientLine, serving
 
   const cookedWeight = food && isWeighedDry(food, line, amount) ? calculateCookedWeight(food, amount) : null;
   const weight = cookedWeight ?? calculateWeight(food, amount, line.name);
+  // A package of unknown size is taken to hold one serving for each serving of the recipe.
+  if (food && weight.isGuessed && PACKAGE_UNITS.includes(unit ?? '') && !packageSize)
+    return { ...weight, weightG: weight.weightG * servings };
   return food && isDrained(food, line, amount)
     ? { ...weight, weightG: weight.weightG * DRAINED_SHARE }
     : weight;

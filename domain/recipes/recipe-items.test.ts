@@ -31,6 +31,10 @@ describe('the weight of a recipe line', () => {
     expect(convertLine('400 g carrots', 4, 1.5)[0].portionG).toBe(150);
   });
 
+  it('gives each serving one reference serving of a package of unknown size', () => {
+    expect(convertLine('1 pack mushrooms', 4)).toMatchObject([{ portionG: 80, isUncertain: true }]);
+  });
+
   it('rounds garlic under 1 g up to 1 g', () => {
     expect(convertLine('1 garlic clove', 12)).toMatchObject([{ food: { id: 'garlic' }, portionG: 1 }]);
   });
@@ -61,6 +65,12 @@ describe('the foods of a recipe line', () => {
     ['For the glaze: 2 tbsp honey', ['honey']],
     ['Salt and pepper, to taste', ['salt', 'black-pepper']],
     ['1 onion and 2 garlic cloves', ['onion', 'garlic']],
+    ['1 carrot, 1 onion', ['carrot', 'onion']],
+    ['2 tbsp olive oil, plus 2 cloves garlic', ['olive-oil', 'garlic']],
+    ['1 tsp each salt, pepper, and onion powder', ['salt', 'black-pepper', 'onion-powder']],
+    ['to taste garlic powder', ['garlic-powder']],
+    ['For a kick add 2 garlic cloves', [null]],
+    ['1 can chili', ['chilli-con-carne']],
     ['2 cups macaroni and cheese', ['macaroni-cheese']],
     ['2 cups chicken or vegetable stock', ['stock']],
     ['2 tbsp corn, peanut or canola oil', ['vegetable-oil']],
@@ -77,6 +87,8 @@ describe('the foods of a recipe line', () => {
     ['4 green onions, white parts only', 'spring-onion'],
     ['1 cup apricots, dried', 'apricots-dried'],
     ['1 cup mango, dried', null],
+    ['1 cup blueberries (freeze-dried)', null],
+    ['4 green onions, tops trimmed', 'spring-onion'],
     ['2 potatoes, mashed', 'potato'],
   ])('applies the note of "%s"', (line, expectedId) => {
     expect(listIds(line)).toEqual([expectedId]);

@@ -21,20 +21,23 @@ const SECTION_NAMES =
 /** Returns true for a line with no words, or a section heading such as "For the sauce:" or "Dressing". */
 function isHeading(text: string): boolean {
   if (!/\p{L}/u.test(text)) return true;
-  if (/^\d|:\s?\S|^to [^\d]*\d/i.test(text)) return false;
+  if (/^\d|:\s?\S|^to taste|^(to|for) [^\d]*\d[^:]*$/i.test(text)) return false;
   return HEADING_PATTERN.test(text) || SECTION_NAMES.has(splitTerms(text).join(' '));
 }
 
 /** Removes the heading from "For the glaze: 2 tbsp honey" or "Optional: chives". */
 function removeInlineHeading(text: string): string {
-  return text.replace(/^(for |to |optional|garnish|topping)[^:]{0,40}:/i, '');
+  return text.replace(/^(for |to |optional|garnish|topping)[^:]{0,40}:|^to taste/i, '');
 }
 
-/** Splits "1 onion and 2 garlic cloves" at each amount that follows the name of a food. */
+/** Splits "1 onion and 2 garlic cloves" or "1 carrot, 1 onion" at each amount that follows the name of a food. */
 function splitAtAmounts(index: FoodIndex, text: string): string[] {
-  const parts = text.split(/ (?:and|&|\+) (?=[\d¼-¾⅓⅔])/);
   const isFood = (part: string): boolean =>
     !/[,(]/.test(part) && matchFood(index, parseIngredientLine(part).name) !== null;
+  // After a comma, an amount can describe the same food ("salmon, 150 g each"), so every part must be a food.
+  const listedParts = text.split(/(?:[,;]| and|,? plus) (?=[\d¼-¾⅓⅔])/);
+  if (listedParts.every(isFood)) return listedParts;
+  const parts = text.split(/ (?:and|&|\+) (?=[\d¼-¾⅓⅔])/);
   return parts.slice(0, -1).every(isFood) ? parts : [text];
 }
 
@@ -48,9 +51,9 @@ function splitFoodList(index: FoodIndex, text: string): IngredientLine[] {
   if (nameFoods.includes(null) || (wholeFood && !nameFoods.includes(wholeFood))) return [line];
 
   const hasAmount = line.quantity !== null || line.unit !== null;
-  const listedNames = hasAmount
-    ? []
-    : line.notes.flatMap(splitNames).filter((name) => matchFood(index, name));
+  const isAmountEach = /^[^,(]*\beach\b/i.test(text);
+  const listedNames =
+    hasAmount && !isAmountEach ? [] : line.notes.flatMap(splitNames).filter((name) => matchFood(index, name));
   const names = [...splitNames(line.name), ...listedNames];
   if (names.length === 1) return [line];
   const quantity = line.quantity && line.quantity / (/\beach\b/i.test(text) ? 1 : names.length);

@@ -10,6 +10,7 @@ import { splitTokens } from '../../domain/parsing/tokens';
 import { convertRecipeToItems } from '../../domain/recipes/recipe-items';
 import { formatShare, type ReportRow } from '../report';
 import { LABELLED_DESCRIPTIONS } from './labels/descriptions';
+import { REGIONAL_DESCRIPTIONS } from './labels/regional-descriptions';
 import { readCsvRows } from './read-csv';
 
 const index = createFoodIndex(BUILTIN_FOODS);
@@ -86,6 +87,7 @@ export async function evaluateParsing(inputDirectory: string): Promise<ReportRow
       isFullyRight,
       '90%',
     ),
+    reportShare('Regional descriptions fully right', Object.entries(REGIONAL_DESCRIPTIONS), isFullyRight),
     reportShare('Corpus: labelled foods found as an item', labelledFoods, ({ items, usdaName }) =>
       items.some(({ label }) => sharesTerm(label, usdaName)),
     ),

@@ -5,6 +5,7 @@ import { createTermSet, splitTerms } from '../../domain/foods/terms';
 import { formatShare, type ReportRow } from '../report';
 import { CONFUSABLE_LABELS } from './labels/confusable-labels';
 import { HELD_OUT_QUERIES } from './labels/held-out-queries';
+import { REGIONAL_NAMES } from './labels/regional-names';
 import { TUNING_QUERIES } from './labels/tuning-queries';
 import { readCsvRows } from './read-csv';
 import { createFuseSearch, type SearchFunction } from './search-baseline';
@@ -77,6 +78,10 @@ export async function evaluateSearch(inputDirectory: string): Promise<ReportRow[
     reportMatches(
       'Confusable labels matched or refused correctly',
       Object.entries(CONFUSABLE_LABELS).map(([label, ids]) => scoreLabelled(matchFood(index, label), ids)),
+    ),
+    reportMatches(
+      'Regional names matched or refused correctly',
+      Object.entries(REGIONAL_NAMES).map(([label, ids]) => scoreLabelled(matchFood(index, label), ids)),
     ),
   ];
 }

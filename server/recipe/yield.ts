@@ -1,11 +1,8 @@
+import { NUMBER_BY_WORD } from '../../constants/matching/numbers';
 import { sumNumbers } from '../../domain/numbers';
 
 const MAX_SERVING_COUNT = 1000;
-const NUMBER_WORDS =
-  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty'.split(
-    ' ',
-  );
-const NUMBER_WORD_PATTERN = new RegExp(`\\b(?:${NUMBER_WORDS.join('|')})\\b`, 'g');
+const NUMBER_WORD_PATTERN = new RegExp(`\\b(?:${[...NUMBER_BY_WORD.keys()].join('|')})\\b`, 'g');
 
 /** A whole, decimal or mixed number: "4", "2.5", "2 1/2". */
 const NUMBER_SOURCE = String.raw`(?:\d+/\d+|\d+(?:[.,]\d+| \d+/\d+)?)`;
@@ -38,7 +35,7 @@ function normalizeYield(text: string): string {
     .replace(/[‐-―−]/g, '-')
     .replace(/\bhalf a dozen\b/g, '6')
     .replace(/\ba dozen\b/g, '12')
-    .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS.indexOf(word) + 1));
+    .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_BY_WORD.get(word)));
 }
 
 function parseMixedNumber(text: string): number {

@@ -125,7 +125,6 @@ export const FISH: FoodCategory = {
         'oysters',
         'squid',
         'octopus',
-        'calamari',
       ],
       servingG: 100,
       measuresG: { piece: 15, cup: 150 },

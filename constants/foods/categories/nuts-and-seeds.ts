@@ -110,7 +110,7 @@ export const NUTS_AND_SEEDS: FoodCategory = {
       id: 'peanut-butter',
       name: 'Peanut butter',
       emoji: '🥜',
-      aliases: ['smooth peanut butter', 'crunchy peanut butter', 'creamy peanut butter'],
+      aliases: ['smooth peanut butter', 'crunchy peanut butter', 'creamy peanut butter', 'pb'],
       servingG: 32,
       measuresG: { tablespoon: 16, cup: 258 },
       ...fillSubgroups(citeMeasured('BLS 4.0', 'H880200 Peanut butter', 'trace')),

@@ -58,6 +58,7 @@ export const SAUCES: FoodCategory = {
         'bouillon powder',
         'stock pot',
         'onion soup mix',
+        'oxo cube',
       ],
       servingG: 5,
       measuresG: { cube: 10, teaspoon: 4 },

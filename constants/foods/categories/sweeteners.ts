@@ -144,7 +144,6 @@ export const SWEETENERS: FoodCategory = {
         'raspberry jam',
         'blueberry jam',
         'jelly',
-        'grape jelly',
         'strawberry jelly',
         'preserves',
         'marmalade',

@@ -54,7 +54,6 @@ export const TOMATOES_AND_PICKLES: FoodCategory = {
         'passata',
         'strained tomatoes',
         'san marzano tomatoes',
-        'stewed tomatoes',
       ],
       servingG: 100,
       measuresG: { can: 400, cup: 240 },
