@@ -208,6 +208,8 @@ export const SCOPED_QUALIFIERS: readonly ScopedQualifiers[] = [
     words: 'hot restaurant takeaway takeout side double triple whole dish entree kfc dominos',
   },
   { scope: 'beef-mince; turkey; pork; lamb', words: '5% 10% 12% 15% 20% 80% 85% 90% 93% 95% fat' },
+  { scope: 'chocolate-dark', words: '70% 72% 75% 80% 85% 90%' },
+  { scope: 'yoghurt-plain; yoghurt-greek; yoghurt-fruit', words: '0% 2% 5% fat' },
   { scope: 'salad-dressing', words: 'low reduced calorie' },
   // Brands, each neutral only for what it makes.
   { scope: 'Bread', words: 'warburtons hovis kingsmill helgas schar' },

@@ -93,7 +93,9 @@ function splitSegments(tokens: readonly Token[]): Token[][] {
 function findAmountInNotes(notes: readonly Token[][]): Amount {
   for (const note of notes) {
     const amount = readAmount(note, 0);
-    if (amount?.end === note.length) return amount.value;
+    // `readAmount` ends before the size word of "2 large".
+    const sizeWordCount = amount?.value.size && amount.value.unit === null ? 1 : 0;
+    if (amount && amount.end + sizeWordCount === note.length) return amount.value;
   }
   const tokens = notes.flat();
   const measurement = tokens.map((_, position) => readMeasurement(tokens, position)).find(Boolean);

@@ -28,7 +28,7 @@ function getMostExactAmount(line: IngredientLine): Amount {
   if (!exactAmount || packageSize || (isMassUnit(unit) && exactAmount.unit !== unit)) return line;
   if (unit === 'can' || unit === 'jar')
     return { ...NO_AMOUNT, quantity, packageSize: exactAmount, container: unit };
-  const pieceCount = exactAmount.isPerPiece ? (quantity ?? 1) : 1;
+  const pieceCount = exactAmount.isPerPiece && !isMassUnit(unit) ? (quantity ?? 1) : 1;
   return { ...NO_AMOUNT, unit: exactAmount.unit, quantity: exactAmount.quantity * pieceCount };
 }
 

@@ -21,7 +21,7 @@ const SECTION_NAMES =
 /** Returns true for a line with no words, or a section heading such as "For the sauce:" or "Dressing". */
 function isHeading(text: string): boolean {
   if (!/\p{L}/u.test(text)) return true;
-  if (/^\d|:\s?\S|^to taste|^(to|for) [^\d]*\d[^:]*$/i.test(text)) return false;
+  if (/^\d|:\s?\S|^to taste|^to [^\d]*\d|^for a [^\d]+\d[^:]*$/i.test(text)) return false;
   return HEADING_PATTERN.test(text) || SECTION_NAMES.has(splitTerms(text).join(' '));
 }
 
@@ -36,7 +36,8 @@ function splitAtAmounts(index: FoodIndex, text: string): string[] {
     !/[,(]/.test(part) && matchFood(index, parseIngredientLine(part).name) !== null;
   // After a comma, an amount can describe the same food ("salmon, 150 g each"), so every part must be a food.
   const listedParts = text.split(/(?:[,;]| and|,? plus) (?=[\d¼-¾⅓⅔])/);
-  if (listedParts.every(isFood)) return listedParts;
+  const isJuiceNote = listedParts.some((part) => parseIngredientLine(part).name === 'juice');
+  if (listedParts.every(isFood) && !isJuiceNote) return listedParts;
   const parts = text.split(/ (?:and|&|\+) (?=[\d¼-¾⅓⅔])/);
   return parts.slice(0, -1).every(isFood) ? parts : [text];
 }

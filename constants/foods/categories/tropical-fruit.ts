@@ -61,7 +61,7 @@ export const TROPICAL_FRUIT: FoodCategory = {
       emoji: '🍈',
       aliases: ['cantaloupe', 'melon', 'rockmelon', 'rock melon', 'muskmelon', 'charentais melon'],
       servingG: 80,
-      measuresG: { slice: 69, cup: 160 },
+      measuresG: { slice: 69, cup: 160, medium: 552 },
       fructose: citeMeasured('BLS 4.0', 'F532100 Musk melon/cantaloup, raw', {
         fructose: 0.71,
         glucose: 1.52,
@@ -78,7 +78,7 @@ export const TROPICAL_FRUIT: FoodCategory = {
       emoji: '🍈',
       aliases: ['honeydew', 'galia melon'],
       servingG: 80,
-      measuresG: { slice: 125, cup: 170 },
+      measuresG: { slice: 125, cup: 170, medium: 1000 },
       fructose: citeMeasured('BLS 4.0', 'F533100 Honeydew melon raw', { fructose: 2, glucose: 1.92 }),
       lactose: NO_MILK,
       fructan: citeMeasured('foodintolerances.org', 'melon, honeydew', 0.2),
