@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Card, ListCard, ListRow, Section, StateView, TallSheet, Text, Tile } from '../../design-system';
 import { formatRelativeDate } from '../../domain/calendar';
-import { formatAmount, formatPortion } from '../../domain/format';
+import { capitalizeFirstLetter, formatAmount, formatPortion } from '../../domain/format';
 import { calculateLoad, listContributions } from '../../domain/meals/load';
 import { getSubgroupNoun, SUBGROUP_LABELS, subgroupSchema, type Subgroup } from '../../domain/subgroups';
 import { useDiaryDayQuery, type DiaryDay } from '../../hooks/useDiaryDay';
@@ -56,7 +56,7 @@ function Contributions({ day, subgroup }: { day: DiaryDay; subgroup: Subgroup })
               <ListRow
                 key={id}
                 leading={<Tile icon="help-circle-outline" color="secondary" />}
-                title={label}
+                title={capitalizeFirstLetter(label)}
                 subtitle={formatPortion(portionG)}
               />
             ))}

@@ -33,13 +33,16 @@ function AnalysisScreen({ queuedMeal }: { queuedMeal: QueuedMeal }): ReactElemen
     return <RecipeFormScreen recipe={result.recipe} onSubmit={(items) => reviewFinishedMeal(meal, items)} />;
   }
 
-  const frame = { screenTitle: SCREEN_TITLE, photoUri: meal.photoPath && photoStore.getUri(meal.photoPath) };
+  const screenProps = {
+    screenTitle: SCREEN_TITLE,
+    photoUri: meal.photoPath && photoStore.getUri(meal.photoPath),
+  };
   const manualAction = { label: 'Match manually', onPress: () => reviewFinishedMeal(meal, []) };
   const postponeAction = { label: 'Not now', onPress: goBack };
   if (error && canQueueAfter(error)) {
     return (
       <CaptureStateScreen
-        {...frame}
+        {...screenProps}
         state={describeFailure(error, pendingInput.kind)}
         primaryAction={{ label: 'Try again', onPress: startAnalysis }}
         secondaryActions={[postponeAction, manualAction]}
@@ -49,7 +52,7 @@ function AnalysisScreen({ queuedMeal }: { queuedMeal: QueuedMeal }): ReactElemen
   if (error || result?.items.length === 0) {
     return (
       <CaptureStateScreen
-        {...frame}
+        {...screenProps}
         state={error ? describeFailure(error, pendingInput.kind) : EMPTY_RESULT_MESSAGES[pendingInput.kind]}
         primaryAction={manualAction}
         secondaryActions={[postponeAction]}
@@ -58,7 +61,7 @@ function AnalysisScreen({ queuedMeal }: { queuedMeal: QueuedMeal }): ReactElemen
   }
   return (
     <CaptureStateScreen
-      {...frame}
+      {...screenProps}
       state={PROGRESS_MESSAGES[pendingInput.kind]}
       secondaryActions={[{ label: 'Cancel', onPress: cancelAnalysis }]}
     />

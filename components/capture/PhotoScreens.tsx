@@ -15,7 +15,7 @@ import {
 import { CaptureStateScreen } from './CaptureStateScreen';
 import { PhotoNoticeScreen } from './PhotoNoticeScreen';
 
-const WORDING = {
+const MESSAGES_BY_ORIGIN = {
   camera: {
     screenTitle: 'Camera',
     queueLabel: 'Take a photo for later',
@@ -37,7 +37,7 @@ function PhotoScreen({ origin }: { origin: PhotoOrigin }): ReactElement {
     origin,
     goBack,
   );
-  const { screenTitle, queueLabel, reselectLabel, pickerFailure } = WORDING[origin];
+  const { screenTitle, queueLabel, reselectLabel, pickerFailure } = MESSAGES_BY_ORIGIN[origin];
   const manualAction = { label: 'Add manually', onPress: () => openManualSearch() };
   const restartAction = { label: 'Try again', onPress: startCapture };
 
@@ -89,11 +89,11 @@ function PhotoScreen({ origin }: { origin: PhotoOrigin }): ReactElement {
   }
 
   const { error, result } = recognition;
-  const frame = { screenTitle, photoUri };
+  const screenProps = { screenTitle, photoUri };
   if (error && canQueueAfter(error)) {
     return (
       <CaptureStateScreen
-        {...frame}
+        {...screenProps}
         state={addQueueExplanation(describeFailure(error, 'photo'), 'photo')}
         primaryAction={{ label: 'Save for later', onPress: () => queuePhoto(photoUri) }}
         secondaryActions={[{ label: 'Try again', onPress: () => recognition.start(photoUri) }, manualAction]}
@@ -103,7 +103,7 @@ function PhotoScreen({ origin }: { origin: PhotoOrigin }): ReactElement {
   if (error || result?.length === 0) {
     return (
       <CaptureStateScreen
-        {...frame}
+        {...screenProps}
         state={error ? describeFailure(error, 'photo') : EMPTY_RESULT_MESSAGES.photo}
         primaryAction={{ label: reselectLabel, onPress: () => selectPhoto('upload') }}
         secondaryActions={[manualAction]}
@@ -112,7 +112,7 @@ function PhotoScreen({ origin }: { origin: PhotoOrigin }): ReactElement {
   }
   return (
     <CaptureStateScreen
-      {...frame}
+      {...screenProps}
       state={PROGRESS_MESSAGES.photo}
       secondaryActions={[
         {

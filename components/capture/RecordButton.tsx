@@ -26,9 +26,10 @@ export function RecordButton({ isRecording, onStart, onStop }: RecordButtonProps
   }
 
   return (
-    <View style={[styles.halo, isRecording && { backgroundColor: colors.action.tint }]}>
+    <View style={[styles.recordingIndicator, isRecording && { backgroundColor: colors.action.tint }]}>
       <Touchable
         aria-label={isRecording ? 'Stop recording' : 'Start recording'}
+        blockNativeResponder
         delayLongPress={durationMs.medium}
         pressRetentionOffset={BUTTON_SIZE}
         onLongPress={startHold}
@@ -43,6 +44,6 @@ export function RecordButton({ isRecording, onStart, onStop }: RecordButtonProps
 }
 
 const styles = StyleSheet.create({
-  halo: { padding: spacing.md, borderRadius: radius.pill },
+  recordingIndicator: { padding: spacing.md, borderRadius: radius.pill },
   button: { width: BUTTON_SIZE, height: BUTTON_SIZE, borderRadius: radius.pill, alignItems: 'center' },
 });

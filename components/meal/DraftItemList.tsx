@@ -13,10 +13,12 @@ import {
   spacing,
   Touchable,
 } from '../../design-system';
+import { getMatchQuery } from '../../domain/capture/queue';
 import { createFoodSnapshot, type Food } from '../../domain/foods/food';
 import { portionFieldSchema } from '../../domain/foods/portion';
 import { suggestFoods } from '../../domain/foods/search';
 import { getMatchedPortionText, replaceDraftItem, type DraftItem } from '../../domain/meals/draft';
+import { parseMealQuery } from '../../domain/parsing/suggestions';
 import { useFoodIndexGetter } from '../../hooks/foods/useFoods';
 import { useEditDraftItems, type DraftItemTarget } from '../../hooks/meals/useDraftItems';
 import { IngredientFlags } from '../food/IngredientFlags';
@@ -31,7 +33,12 @@ interface MatchOptionsProps {
 
 function MatchOptions({ label, onMatch }: MatchOptionsProps): ReactElement | null {
   const index = useFoodIndexGetter()();
-  const suggestedFoods = useMemo(() => suggestFoods(index, label), [index, label]);
+  const suggestedFoods = useMemo(() => {
+    const query = getMatchQuery(label);
+    // Matching "toast with garlic" to one food would drop the other. The search splits such a label instead.
+    const hasSeveralFoods = (parseMealQuery(index, query)?.length ?? 0) > 1;
+    return query === '' || hasSeveralFoods ? [] : suggestFoods(index, query);
+  }, [index, label]);
   if (suggestedFoods.length === 0) return null;
   return (
     <Row gap="sm" wrap>
@@ -62,7 +69,7 @@ const DraftItemRow = memo(function DraftItemRow({ item, target }: DraftItemRowPr
 
   function openItem(): void {
     if (food) router.push({ pathname: '/food/[id]', params: { target, itemId, id: food.id } });
-    else router.push({ pathname: '/search', params: { target, itemId, query: label } });
+    else router.push({ pathname: '/search', params: { target, itemId, query: getMatchQuery(label) } });
   }
 
   function changeItem(changes: Partial<DraftItem>): void {

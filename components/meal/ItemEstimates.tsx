@@ -11,7 +11,7 @@ import { RATING_BADGES } from '../shared/RatingBadge';
 
 /** The six estimates of one item. A subgroup over its cut-off takes the colour of its rating. */
 export function ItemEstimates({ food, portionG }: { food: FoodSnapshot; portionG: number }): ReactElement {
-  const cellWidth = useIsNarrowWindow() ? '33.33%' : '16.66%';
+  const cellStyle = useIsNarrowWindow() ? styles.wrappedCell : styles.cell;
   const amountsG = calculatePortionAmounts(food, portionG);
   const ratings = rateSubgroups(food, portionG);
 
@@ -24,6 +24,7 @@ export function ItemEstimates({ food, portionG }: { food: FoodSnapshot; portionG
   return (
     <Row
       wrap
+      justify="space-between"
       accessible
       role="img"
       aria-label={SUBGROUPS.map(
@@ -35,7 +36,7 @@ export function ItemEstimates({ food, portionG }: { food: FoodSnapshot; portionG
         const rating = ratings.find((subgroupRating) => subgroupRating.subgroup === subgroup)?.rating;
         const amountColor = amountsG[subgroup] ? 'primary' : 'secondary';
         return (
-          <Column key={subgroup} style={{ width: cellWidth }}>
+          <Column key={subgroup} style={cellStyle}>
             <Text variant="micro" color="secondary" numberOfLines={1} isCompact>
               {SUBGROUP_LABELS[subgroup]}
             </Text>
@@ -54,4 +55,8 @@ export function ItemEstimates({ food, portionG }: { food: FoodSnapshot; portionG
   );
 }
 
-const styles = StyleSheet.create({ grid: { rowGap: spacing.xs } });
+const styles = StyleSheet.create({
+  grid: { rowGap: spacing.xs },
+  cell: { minWidth: 42 },
+  wrappedCell: { width: '33.33%' },
+});

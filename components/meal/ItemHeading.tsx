@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge, Column, Row, spacing, Text } from '../../design-system';
 import type { FoodSnapshot } from '../../domain/foods/food';
 import { ratePortion } from '../../domain/foods/rating';
+import { capitalizeFirstLetter } from '../../domain/format';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { FoodTile } from '../food/FoodTile';
 import { RATING_BADGES } from '../shared/RatingBadge';
@@ -31,7 +32,7 @@ export function ItemHeading({
       {hasTile && <FoodTile food={food} />}
       <Column fill gap="xxs">
         <Text variant="bodyStrong" numberOfLines={4}>
-          {label}
+          {capitalizeFirstLetter(label)}
         </Text>
         <Row wrap style={{ columnGap: spacing.sm, rowGap: spacing.xxs }}>
           {badge && (

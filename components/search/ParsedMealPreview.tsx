@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Badge, ListCard, ListRow, Section } from '../../design-system';
 import { ratePortion } from '../../domain/foods/rating';
-import { formatPortion } from '../../domain/format';
+import { capitalizeFirstLetter, formatPortion } from '../../domain/format';
 import type { DraftItemInput } from '../../domain/meals/draft';
 import { FoodTile } from '../food/FoodTile';
 import { RatingBadge } from '../shared/RatingBadge';
@@ -15,7 +15,7 @@ export function ParsedMealPreview({ items }: { items: DraftItemInput[] }): React
           <ListRow
             key={index}
             leading={<FoodTile food={food} />}
-            title={label}
+            title={capitalizeFirstLetter(label)}
             subtitle={formatPortion(portionG)}
             trailing={
               food ? (

@@ -69,7 +69,7 @@ function SymptomEditor({ defaultValues, editedSymptom }: SymptomEditorProps): Re
   });
   const [types, severity, occurredAt] = useWatch({ control, name: ['types', 'severity', 'occurredAt'] });
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const isBusy = changeSymptoms.isPending || changeSymptoms.isSuccess;
+  const isSubmitting = changeSymptoms.isPending || changeSymptoms.isSuccess;
   const isTimeValid = !isTooFarInFuture(occurredAt, now);
 
   function applyChange(next: Symptom[]): void {
@@ -98,7 +98,7 @@ function SymptomEditor({ defaultValues, editedSymptom }: SymptomEditorProps): Re
       fill={Boolean(editedSymptom)}
       label="Save"
       isDisabled={!formState.isValid || !isTimeValid}
-      isLoading={isBusy}
+      isLoading={isSubmitting}
       onPress={handleSubmit((values) => applyChange(createSymptoms(entryId, values)))}
     />
   );
@@ -109,7 +109,13 @@ function SymptomEditor({ defaultValues, editedSymptom }: SymptomEditorProps): Re
       footer={
         editedSymptom ? (
           <Row gap="sm">
-            <Button fill variant="destructive" label="Delete" isDisabled={isBusy} onPress={confirmDeletion} />
+            <Button
+              fill
+              variant="destructive"
+              label="Delete"
+              isDisabled={isSubmitting}
+              onPress={confirmDeletion}
+            />
             {saveButton}
           </Row>
         ) : (
@@ -118,7 +124,7 @@ function SymptomEditor({ defaultValues, editedSymptom }: SymptomEditorProps): Re
             <Button
               variant="text"
               label={getCalendarDate(occurredAt) === today ? 'No symptoms today' : 'No symptoms that day'}
-              isDisabled={isBusy || !isTimeValid || types.length > 0 || Boolean(severity)}
+              isDisabled={isSubmitting || !isTimeValid || types.length > 0 || Boolean(severity)}
               onPress={() =>
                 applyChange(createSymptoms(entryId, { ...getValues(), types: ['none'], severity: 0 }))
               }

@@ -5,7 +5,7 @@ import { durationMs } from '../../design-system';
 
 const ACTIVATION_DISTANCE = 16;
 const PAGE_DISTANCE = 60;
-const DRAG_RESISTANCE = 0.4;
+const DRAG_OFFSET_RATIO = 0.4;
 
 interface SwipePagerProps {
   /** -1 for a swipe to the previous page, and 1 for the next. */
@@ -34,7 +34,7 @@ export function SwipePager({ onSwipe, style, children }: SwipePagerProps): React
     return Math.abs(x) > ACTIVATION_DISTANCE && Math.abs(x) > 2 * Math.abs(y);
   }
 
-  function slideBack(): void {
+  function resetOffset(): void {
     offset.set(withTiming(0, { duration: durationMs.medium }));
   }
 
@@ -42,10 +42,10 @@ export function SwipePager({ onSwipe, style, children }: SwipePagerProps): React
     const { x } = getDrag(event);
     if (Math.abs(x) >= PAGE_DISTANCE) {
       // The new page slides in from the side opposite to the drag.
-      offset.set(-x * DRAG_RESISTANCE);
+      offset.set(-x * DRAG_OFFSET_RATIO);
       onSwipe(x > 0 ? -1 : 1);
     }
-    slideBack();
+    resetOffset();
   }
 
   return (
@@ -54,9 +54,9 @@ export function SwipePager({ onSwipe, style, children }: SwipePagerProps): React
       onMoveShouldSetResponderCapture={isSidewaysDrag}
       // Returning true stops Android's ScrollView from cancelling a drag that drifts vertically.
       onResponderGrant={() => true}
-      onResponderMove={(event) => offset.set(getDrag(event).x * DRAG_RESISTANCE)}
+      onResponderMove={(event) => offset.set(getDrag(event).x * DRAG_OFFSET_RATIO)}
       onResponderRelease={finishDrag}
-      onResponderTerminate={slideBack}
+      onResponderTerminate={resetOffset}
       onResponderTerminationRequest={() => false}
       style={[style, dragStyle]}
     >

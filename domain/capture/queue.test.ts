@@ -8,6 +8,7 @@ import {
   createPlaceholderItems,
   findEnteredPortionG,
   findPendingInput,
+  getMatchQuery,
 } from './queue';
 
 const EGG = buildFoodSnapshot({ name: 'Egg' });
@@ -25,7 +26,7 @@ function buildQueuedMeal(queuedInput, overrides = {}) {
 }
 
 const listTextLabels = (text) => createPlaceholderItems({ kind: 'text', text }).map(({ label }) => label);
-const buildAnalysedItem = (food) => createDraftItem(`analysed-${food.id}`, createFoodPortion(food, 50));
+const buildAnalyzedItem = (food) => createDraftItem(`analysed-${food.id}`, createFoodPortion(food, 50));
 const listDraftLabels = (draft) => draft.items.map(({ label }) => label);
 
 describe('createPlaceholderItems', () => {
@@ -45,6 +46,19 @@ describe('createPlaceholderItems', () => {
     expect(createPlaceholderItems({ kind: 'url', url: 'https://www.example.com/soup' })).toEqual([
       { label: 'Recipe from example.com', portionG: 100, food: null },
     ]);
+  });
+});
+
+describe('getMatchQuery', () => {
+  test.each([PHOTO, BARCODE, { kind: 'url', url: 'https://example.com/soup' }])(
+    'is empty for the placeholder of a $kind',
+    (input) => {
+      expect(getMatchQuery(createPlaceholderItems(input)[0].label)).toBe('');
+    },
+  );
+
+  test('is the label of a described food', () => {
+    expect(getMatchQuery('house dressing')).toBe('house dressing');
   });
 });
 
@@ -133,7 +147,7 @@ describe('analyzeQueuedText', () => {
 describe('createFinishedDraft', () => {
   test('keeps the id, time and notes, and leaves the queue', () => {
     const meal = buildQueuedMeal(BARCODE, { notes: 'On the train' });
-    expect(createFinishedDraft(meal, [buildAnalysedItem(EGG)])).toMatchObject({
+    expect(createFinishedDraft(meal, [buildAnalyzedItem(EGG)])).toMatchObject({
       id: meal.id,
       eatenAt: meal.eatenAt,
       notes: 'On the train',
@@ -144,7 +158,7 @@ describe('createFinishedDraft', () => {
   test('replaces only the placeholders', () => {
     const meal = buildQueuedMeal(BARCODE);
     meal.items.push(buildItem(RICE), buildItem(null));
-    expect(listDraftLabels(createFinishedDraft(meal, [buildAnalysedItem(EGG)]))).toEqual([
+    expect(listDraftLabels(createFinishedDraft(meal, [buildAnalyzedItem(EGG)]))).toEqual([
       'Rice',
       'Unknown food',
       'Egg',
@@ -160,7 +174,7 @@ describe('createFinishedDraft', () => {
   test('does not add a food from the photo that the user has entered', () => {
     const meal = buildQueuedMeal(PHOTO);
     meal.items.push(buildItem(RICE));
-    const draft = createFinishedDraft(meal, [buildAnalysedItem(RICE), buildAnalysedItem(EGG)]);
+    const draft = createFinishedDraft(meal, [buildAnalyzedItem(RICE), buildAnalyzedItem(EGG)]);
     expect(listDraftLabels(draft)).toEqual(['Rice', 'Egg']);
   });
 

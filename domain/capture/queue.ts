@@ -6,6 +6,9 @@ import { sumNumbers } from '../numbers';
 /** A comma between two digits is a decimal comma. */
 const TEXT_SEPARATOR_PATTERN = /[;\r\n]|(?<!\d),|,(?!\d)/;
 
+/** Matches the labels that `listPlaceholderLabels` generates for a photo, a barcode and a link. */
+const GENERATED_LABEL_PATTERN = /^(Photo to identify|Barcode \d+|Recipe from \S+)$/;
+
 function listPlaceholderLabels(input: QueuedInput): string[] {
   switch (input.kind) {
     case 'photo':
@@ -24,6 +27,11 @@ function listPlaceholderLabels(input: QueuedInput): string[] {
 /** Returns the unmatched items that stand for `input` until it is analysed. */
 export function createPlaceholderItems(input: QueuedInput): FoodPortion[] {
   return listPlaceholderLabels(input).map((label) => ({ label, portionG: UNMATCHED_PORTION_G, food: null }));
+}
+
+/** Returns the text to search for when matching an item. It is empty for a label that names no food. */
+export function getMatchQuery(label: string): string {
+  return GENERATED_LABEL_PATTERN.test(label) ? '' : label;
 }
 
 /** Returns the placeholders that the user has neither matched nor removed. */
@@ -78,32 +86,32 @@ export async function analyzeQueuedText(
   const placeholders = listPlaceholderItems(meal);
   if (!placeholders.some(hasEnteredPortion)) return analyzeText(pendingText);
 
-  const analysedItems: DraftItemInput[] = [];
+  const analyzedItems: DraftItemInput[] = [];
   for (const placeholder of placeholders) {
     const items = await analyzeText(placeholder.label);
-    if (items.length === 0) analysedItems.push(placeholder);
+    if (items.length === 0) analyzedItems.push(placeholder);
     else if (hasEnteredPortion(placeholder))
-      analysedItems.push(...scalePortions(items, placeholder.portionG));
-    else analysedItems.push(...items);
+      analyzedItems.push(...scalePortions(items, placeholder.portionG));
+    else analyzedItems.push(...items);
   }
-  return analysedItems;
+  return analyzedItems;
 }
 
 /**
- * Replaces the placeholders of a queued meal with `analysedItems`, or keeps them when that is empty.
+ * Replaces the placeholders of a queued meal with `analyzedItems`, or keeps them when that is empty.
  * The user's other items stay. The queued photo is no longer kept unless the user chooses so in Meal Review.
  */
-export function createFinishedDraft(meal: Meal, analysedItems: readonly DraftItem[]): MealDraft {
+export function createFinishedDraft(meal: Meal, analyzedItems: readonly DraftItem[]): MealDraft {
   const draft = createDraftFromMeal(meal);
   const isPhoto = meal.queuedInput?.kind === 'photo';
-  const replacedIds = new Set(analysedItems.length > 0 ? listPlaceholderItems(meal).map(({ id }) => id) : []);
+  const replacedIds = new Set(analyzedItems.length > 0 ? listPlaceholderItems(meal).map(({ id }) => id) : []);
   const keptItems = draft.items.filter(({ id }) => !replacedIds.has(id));
   // A photo is analysed whole, so it can show foods that the user has already entered.
   const enteredFoodIds = new Set(isPhoto ? keptItems.flatMap(({ food }) => food?.id ?? []) : []);
 
   return {
     ...draft,
-    items: [...keptItems, ...analysedItems.filter(({ food }) => !food || !enteredFoodIds.has(food.id))],
+    items: [...keptItems, ...analyzedItems.filter(({ food }) => !food || !enteredFoodIds.has(food.id))],
     photo: draft.photo && { ...draft.photo, isKept: !isPhoto },
     queuedInput: null,
     hasChanges: true,

@@ -5,15 +5,15 @@ import type { Meal, MealItem } from './meal';
 const JOIN_WINDOW_MS = 30 * millisecondsInMinute;
 const PORTION_SAMPLE_COUNT = 5;
 
-/** A challenge dose is not a habit, and a queued meal is not finished. */
-function isOrdinaryMeal({ challengeDayId, queuedInput }: Meal): boolean {
+/** Excludes challenge doses, whose portions are planned, and queued meals, whose items are placeholders. */
+function isEligibleForHistory({ challengeDayId, queuedInput }: Meal): boolean {
   return challengeDayId === null && queuedInput === null;
 }
 
 /** Returns the items that the user chose one by one, newest first. A recipe's ingredients are not. */
-function listChosenItems(meals: readonly Meal[]): MealItem[] {
+function listIndividuallyLoggedItems(meals: readonly Meal[]): MealItem[] {
   return meals
-    .filter((meal) => isOrdinaryMeal(meal) && meal.method !== 'url')
+    .filter((meal) => isEligibleForHistory(meal) && meal.method !== 'url')
     .reverse()
     .flatMap((meal) => meal.items);
 }
@@ -27,7 +27,7 @@ function rankByFrequency<Value>(values: readonly Value[]): Value[] {
 
 /** `meals` is oldest first, here and in the functions below. */
 export function listFrequentFoodIds(meals: readonly Meal[]): string[] {
-  return rankByFrequency(listChosenItems(meals).flatMap(({ food }) => food?.id ?? []));
+  return rankByFrequency(listIndividuallyLoggedItems(meals).flatMap(({ food }) => food?.id ?? []));
 }
 
 /** Returns the most common of the food's last five portions, or its reference serving if it has none. */
@@ -35,7 +35,7 @@ export function getDefaultPortionG(
   meals: readonly Meal[],
   food: { id: string; refServingG: number },
 ): number {
-  const portionsG = listChosenItems(meals)
+  const portionsG = listIndividuallyLoggedItems(meals)
     .filter((item) => item.food?.id === food.id)
     .slice(0, PORTION_SAMPLE_COUNT)
     .map(({ portionG }) => portionG);
@@ -45,7 +45,7 @@ export function getDefaultPortionG(
 /** Returns the latest meal with each distinct set of foods, newest first. */
 export function listRepeatableMeals(meals: readonly Meal[]): Meal[] {
   const mealsByContent = new Map<string, Meal>();
-  for (const meal of meals.filter(isOrdinaryMeal).reverse()) {
+  for (const meal of meals.filter(isEligibleForHistory).reverse()) {
     const content = JSON.stringify(meal.items.map(({ label }) => label).sort());
     if (!mealsByContent.has(content)) mealsByContent.set(content, meal);
   }
@@ -56,7 +56,7 @@ export function listRepeatableMeals(meals: readonly Meal[]): Meal[] {
 export function findJoinableMeal(meals: readonly Meal[], eatenAt: Timestamp): Meal | null {
   const joinableMeal = meals.findLast((meal) => {
     const ageMs = eatenAt.epochMs - meal.eatenAt.epochMs;
-    return isOrdinaryMeal(meal) && ageMs >= 0 && ageMs <= JOIN_WINDOW_MS;
+    return isEligibleForHistory(meal) && ageMs >= 0 && ageMs <= JOIN_WINDOW_MS;
   });
   return joinableMeal ?? null;
 }

@@ -12,7 +12,7 @@ export function getMealTypeLabel(mealType: MealType): string {
  * A repeated label appears once, as "Egg ×2".
  */
 export function summarizeItems(items: readonly FoodPortion[]): string {
-  const labels = items.map(({ label }) => label.replace(/, (.*)/, ' ($1)'));
+  const labels = items.map(({ label }) => capitalizeFirstLetter(label).replace(/, (.*)/, ' ($1)'));
   return [...new Set(labels)]
     .map((label) => {
       const itemCount = labels.filter((otherLabel) => otherLabel === label).length;

@@ -53,15 +53,15 @@ export function useDictation(text: string, setText: (text: string) => void): Dic
     if (!isGranted) return endSession('denied');
     if (pendingSession.signal.aborted) return;
 
-    let isSpeechHeard = false;
+    let hasTranscript = false;
     sessionRef.current = speechRecognizer.startSession(speechEngine, {
       onTranscript(transcript) {
-        isSpeechHeard ||= transcript !== '';
+        hasTranscript ||= transcript !== '';
         setText(appendTranscript(text, transcript));
       },
       onEnd(sessionFailure) {
         const isSilence = sessionFailure === null || sessionFailure === 'noSpeech';
-        if (isSilence) endSession(isSpeechHeard ? null : 'noSpeech');
+        if (isSilence) endSession(hasTranscript ? null : 'noSpeech');
         else endSession(sessionFailure);
       },
     });

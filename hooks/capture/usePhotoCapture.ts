@@ -29,7 +29,7 @@ export function usePhotoCapture(origin: PhotoOrigin, onCancel: () => void): Phot
   const { reviewMeal, reviewQueuedMeal } = useCaptureNavigation();
   const { photoUri, setPhotoUri, releasePhoto } = useTemporaryPhoto();
   const [step, setStep] = useState<PhotoStep>('selecting');
-  const isOpenRef = useRef(true);
+  const isMountedRef = useRef(true);
 
   const recognition = useCancellableRequest({
     runRequest: async (uri: string, signal) => analyzePhoto(await photoSource.readBytes(uri), signal),
@@ -53,7 +53,7 @@ export function usePhotoCapture(origin: PhotoOrigin, onCancel: () => void): Phot
     if (origin === 'camera' && !(await cameraPermission.request())) return setStep('denied');
 
     const uri = await photoSource.selectPhoto(origin);
-    if (!isOpenRef.current) return uri === null ? undefined : photoStore.deleteTemporaryFile(uri);
+    if (!isMountedRef.current) return uri === null ? undefined : photoStore.deleteTemporaryFile(uri);
     if (uri === null) return photoUri === null ? onCancel() : setStep('selected');
     if (purpose === 'queue') return queuePhoto(uri);
     setPhotoUri(uri);
@@ -75,10 +75,10 @@ export function usePhotoCapture(origin: PhotoOrigin, onCancel: () => void): Phot
 
   const startOnMount = useEffectEvent(startCapture);
   useEffect(() => {
-    isOpenRef.current = true;
+    isMountedRef.current = true;
     startOnMount();
     return () => {
-      isOpenRef.current = false;
+      isMountedRef.current = false;
     };
   }, []);
 

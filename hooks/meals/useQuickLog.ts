@@ -49,7 +49,7 @@ export function useQuickLog(): UseMutationResult<void, Error, QuickLogEntry> {
         ...portion,
         id: generateId(),
       }));
-      // A second helping is its own item. A summed portion would be learned as the food's default.
+      // A repeated food is a separate item. A summed portion would be learned as the food's default.
       const meal = { ...baseMeal, items: [...baseMeal.items, ...additions], updatedAt: now.getTime() };
       return { meal, joinedMeal, reachedLevel: await recordMeal(queries, meal) };
     });

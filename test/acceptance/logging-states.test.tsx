@@ -128,6 +128,17 @@ describe('voice', () => {
     expect(await app.findControl('Start recording')).toBeEnabled();
   });
 
+  test('an offline description of several foods is split, not matched to one of them', async () => {
+    const app = await renderLogTab(OFFLINE);
+    await app.pressControl('Voice');
+    await app.enterText('What you ate', 'rice with garlic');
+    await app.pressControl('Review meal');
+    expect(screen.queryByRole('button', { name: /^Match rice with garlic to/ })).toBeNull();
+    await app.pressControl(/^Match food for/);
+    await app.pressControl('Add 2 items');
+    expect(await app.findControl('Edit Garlic')).toBeOnTheScreen();
+  });
+
   test('Cancel returns to the typed text', async () => {
     const app = await renderLogTab({ conditions: { networkMode: 'timeout' } });
     await SUBMIT_INPUT.voice(app);

@@ -48,7 +48,7 @@ test('40 entries in a day', async ({ preview, page }) => {
   await preview.captureScreen('forty-entries');
 });
 
-test('a slow start', async ({ preview, page }) => {
+test('pending queries', async ({ preview, page }) => {
   await preview.openDemoDiary({ dayCount: 18 });
   await preview.waitUntilLoaded();
   await page.evaluate(() => {
@@ -80,7 +80,7 @@ test('storage failures', async ({ preview, page }) => {
   await preview.captureScreen('database-error');
 });
 
-test('links that lead nowhere', async ({ preview }) => {
+test('unknown records and routes', async ({ preview }) => {
   await preview.openDemoDiary({ dayCount: 0 });
   await preview.openPath('/meal/missing');
   await preview.captureScreen('meal-not-found');
