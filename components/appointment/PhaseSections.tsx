@@ -13,7 +13,7 @@ import { EmptyCard } from './EmptyCard';
 
 function Figure({ value, label }: { value: string; label: string }): ReactElement {
   return (
-    <Column accessible fill>
+    <Column accessible style={{ minWidth: '22%' }}>
       <Text variant="largeStrong" color="symptom">
         {value}
       </Text>
@@ -38,7 +38,7 @@ function PhaseSymptoms({ summary }: { summary: PhaseSummary }): ReactElement {
           from {formatShortDate(phase.startedAt, today)}
         </Text>
       </Row>
-      <Row gap="sm" align="flex-start">
+      <Row gap="xl" align="flex-start" wrap>
         <Figure value={`${symptomDayCount} of ${loggedDayCount}`} label="symptom days" />
         <Figure value={formatMeanSeverity(summary.meanSeverity)} label="average" />
         <Figure value={String(summary.maxSeverity)} label="worst" />

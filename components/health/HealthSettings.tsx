@@ -9,7 +9,7 @@ import { HEALTH_TYPE_DETAILS } from './health-types';
 
 const STATUS_LABELS: Record<Exclude<HealthStatus, 'connected'>, string> = {
   empty: 'No recent data',
-  deniedOrEmpty: 'Not permitted, or no data',
+  deniedOrEmpty: 'Not permitted, or\u00a0no\u00a0data',
   denied: 'Not permitted',
   notRequested: 'Not permitted',
   unavailable: 'Not permitted',

@@ -47,7 +47,7 @@ test('patterns in a short diary', async ({ preview }) => {
   await preview.captureScreen('patterns-error');
 });
 
-test('patterns and Health in an empty diary', async ({ preview }) => {
+test('patterns and Health in an empty diary', async ({ preview, page }) => {
   await preview.openPath('/');
   await preview.pressControl('I understand');
   await preview.pressControl('Continue');
@@ -65,4 +65,15 @@ test('patterns and Health in an empty diary', async ({ preview }) => {
   await preview.pressControl('Connect Health');
   await preview.getControl('Allow access').waitFor();
   await preview.captureScreen('health-denied');
+  await preview.pressControl('Disconnect Health');
+  // HealthKit reports a denial as an empty result.
+  await page.evaluate(() =>
+    Object.assign(globalThis.sixleafDev.services.healthSource, {
+      getAccess: async () => 'undisclosed',
+      readDailyValues: async () => [],
+    }),
+  );
+  await preview.pressControl('Connect Health');
+  await page.getByText('Not permitted, or no data').first().waitFor();
+  await preview.captureScreen('health-denied-or-empty');
 });

@@ -74,7 +74,7 @@ test('a challenge from start to outcome', async ({ page, preview }) => {
   const slider = page.getByRole('slider', { name: 'Severity' });
   await slider.click();
   await preview.pressControl('Save');
-  await preview.scrollToText('Reintroduction');
+  await preview.getControl(/Edit start dates$/).evaluate((element) => element.scrollIntoView());
   await preview.captureScreen('protocol-consider-stopping');
   await preview.pressControl('Stop challenge');
   await preview.pressControl('Stop challenge');
@@ -128,4 +128,18 @@ test('reminders', async ({ preview }) => {
   await preview.pressControl('Challenge dose');
   await preview.scrollToText(/^Reminders$/);
   await preview.captureScreen('protocol-reminders');
+});
+
+test('an error and missing records', async ({ page, preview }) => {
+  await preview.openDemoDiary({ dayCount: 0 });
+  await preview.setConditions({ storageMode: 'unreadable' });
+  await preview.pressControl('Protocol');
+  await preview.getControl('Try again').waitFor();
+  await preview.captureScreen('protocol-error');
+  await preview.openPath('/challenge/missing');
+  await waitForText(page, 'This challenge has been deleted');
+  await preview.captureScreen('protocol-challenge-missing');
+  await preview.openPath('/finding/missing');
+  await waitForText(page, 'Nothing to compare');
+  await preview.captureScreen('finding-missing');
 });
