@@ -29,9 +29,9 @@ export function explainMealLabel(label: MealLabel): string {
     case 'low':
       return 'Each food is low at its portion.';
     case 'unknown':
-      return 'An item has no full estimate or a flagged ingredient, so this meal cannot be called low.';
+      return 'An item lacks a full estimate or has a flagged ingredient, so this meal cannot be called low.';
     case 'stacking':
-      return `No food is over its cut-off, but this sitting adds up to ${formatAmount(label.windowLoadG)} g${label.isLactose ? ' of lactose' : ''}.`;
+      return `No counted food is over its cut-off, but this sitting adds up to ${formatAmount(label.windowLoadG)} g${label.isLactose ? ' of lactose' : ''}.`;
     default:
       return explainSubgroups(
         label.highSubgroups,
