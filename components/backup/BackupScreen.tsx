@@ -13,10 +13,12 @@ const TITLE = 'Backup';
 export function BackupScreen(): ReactElement {
   const lastBackupText = useLastBackupText();
   const summaryQuery = useDiarySummaryQuery();
-  const { mutation, percent, cancel } = useSaveBackup();
+  const { mutation, percent, cancelTask } = useSaveBackup();
 
   if (percent !== null) {
-    return <ProgressScreen title={TITLE} label="Saving your backup" percent={percent} onCancel={cancel} />;
+    return (
+      <ProgressScreen title={TITLE} label="Saving your backup" percent={percent} onCancel={cancelTask} />
+    );
   }
   if (mutation.isError) {
     return (

@@ -49,7 +49,7 @@ export function ExportScreen(): ReactElement {
   const today = useToday();
   const goBack = useGoBack();
   const summaryQuery = useDiarySummaryQuery();
-  const { mutation, percent, cancel } = useExportCsv();
+  const { mutation, percent, cancelTask } = useExportCsv();
   const [period, setPeriod] = useState<ExportPeriod>('all');
   const [decimalSeparator, setDecimalSeparator] = useState(getLocaleDecimalSeparator);
 
@@ -59,7 +59,7 @@ export function ExportScreen(): ReactElement {
   }
 
   if (percent !== null) {
-    return <ProgressScreen title={TITLE} label="Saving your files" percent={percent} onCancel={cancel} />;
+    return <ProgressScreen title={TITLE} label="Saving your files" percent={percent} onCancel={cancelTask} />;
   }
   if (mutation.isError) {
     return (

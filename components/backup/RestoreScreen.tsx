@@ -52,7 +52,7 @@ export function RestoreScreen(): ReactElement {
         title={TITLE}
         label="Checking the file"
         percent={pickTask.percent}
-        onCancel={pickTask.cancel}
+        onCancel={pickTask.cancelTask}
       />
     );
   }
@@ -62,7 +62,7 @@ export function RestoreScreen(): ReactElement {
         title={TITLE}
         label="Restoring your diary"
         percent={restoreTask.percent}
-        onCancel={restoreTask.cancel}
+        onCancel={restoreTask.cancelTask}
       />
     );
   }

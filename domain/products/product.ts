@@ -14,7 +14,7 @@ export interface Product {
   ingredients: LabelIngredient[];
   /** Grams per 100 g as sold. A nutrient that the label does not state is absent or null. */
   nutrientsG: Partial<Record<Nutrient, number | null>>;
-  /** True when the record has any nutrition facts, even if none of them is usable. */
+  /** True when the record lists nutrition facts, even if none of them is usable. */
   hasNutritionTable: boolean;
   /** The provider's category names in English, in lower case. */
   categories: string[];

@@ -11,7 +11,7 @@ export interface FileTask<Input, Result> {
   mutation: UseMutationResult<Result | null, Error, Input>;
   /** Null unless the work is running, which it is not while the picker is open. */
   percent: number | null;
-  cancel(): void;
+  cancelTask(): void;
 }
 
 /** A long file operation with progress. Leaving the screen while it runs asks first, and then cancels it. */
@@ -27,7 +27,7 @@ export function useFileTask<Input, Result>(
     setPercent(Math.floor(fraction * 100));
   }
 
-  function cancel(): void {
+  function cancelTask(): void {
     isCancelledRef.current = true;
   }
 
@@ -52,9 +52,9 @@ export function useFileTask<Input, Result>(
       cancelLabel: 'Carry on',
     });
     if (!isConfirmed) return;
-    cancel();
+    cancelTask();
     repeat();
   });
 
-  return { mutation, percent, cancel };
+  return { mutation, percent, cancelTask };
 }

@@ -16,23 +16,23 @@ import {
 const NOW = new Date(2026, 5, 16, 20, 0);
 
 async function renderSampleDiary(initialUrl) {
-  async function seed(queries) {
+  async function seedDatabase(queries) {
     await writeSampleRows(queries);
     // A stored draft would open Meal Review at launch.
     await deleteMealDraft(queries);
   }
-  const app = await renderApp({ initialUrl, now: NOW, phase: null, seed });
+  const app = await renderApp({ initialUrl, now: NOW, phase: null, seedDatabase });
   await app.services.photoStore.writeBytes(SAMPLE_PHOTO.path, SAMPLE_PHOTO.bytes);
   return app;
 }
 
 function renderHundredMeals() {
-  async function seed(queries) {
+  async function seedDatabase(queries) {
     for (let index = 0; index < 100; index += 1) {
       await saveMeal(queries, buildMeal(new Date(2026, 0, index + 1, 12), [buildItem(null)]));
     }
   }
-  return renderApp({ initialUrl: '/restore', seed });
+  return renderApp({ initialUrl: '/restore', seedDatabase });
 }
 
 async function chooseFile(app, bytes, name = 'backup.sixleaf') {
@@ -136,8 +136,8 @@ describe('restoring', () => {
   });
 
   test('a backup that is older than the diary says which entries would be removed', async () => {
-    const seed = (queries) => saveMeal(queries, buildMeal(new Date(2026, 6, 1), [buildItem(null)]));
-    const app = await renderApp({ initialUrl: '/restore', seed });
+    const seedDatabase = (queries) => saveMeal(queries, buildMeal(new Date(2026, 6, 1), [buildItem(null)]));
+    const app = await renderApp({ initialUrl: '/restore', seedDatabase });
     await chooseFile(app, await createBackupBytes(await createSampleServices()));
     expect(await screen.findByText(/This phone has entries after 16 Jun 2026/)).toBeVisible();
   });

@@ -140,7 +140,7 @@ describe('Meal Review', () => {
 
 describe('Meal Detail', () => {
   test('a deleted meal returns with Undo', async () => {
-    const app = await renderApp({ seed: seedLunch });
+    const app = await renderApp({ seedDatabase: seedLunch });
     const meals = await listAllMeals(app);
     await app.pressControl(/^Lunch,/);
     await app.pressControl('Delete');
@@ -194,7 +194,7 @@ describe('symptoms', () => {
   });
 
   test('an edited symptom replaces the stored one', async () => {
-    const app = await renderApp({ seed: seedSymptom });
+    const app = await renderApp({ seedDatabase: seedSymptom });
     await app.pressControl(/^Bloating,/);
     await fireEvent(screen.getByLabelText('Severity'), 'valueChange', 7);
     await app.pressControl('Save');
@@ -203,7 +203,7 @@ describe('symptoms', () => {
   });
 
   test('a symptom is deleted after confirmation', async () => {
-    const app = await renderApp({ seed: seedSymptom });
+    const app = await renderApp({ seedDatabase: seedSymptom });
     await app.pressControl(/^Bloating,/);
     await app.pressControl('Delete');
     await app.answerAlert('Delete');
@@ -214,7 +214,7 @@ describe('symptoms', () => {
 
 describe('Settings', () => {
   test('a limit with a decimal comma applies to its bar', async () => {
-    const app = await renderApp({ seed: seedLunch, initialUrl: '/budgets' });
+    const app = await renderApp({ seedDatabase: seedLunch, initialUrl: '/budgets' });
     await app.enterText('Fructans, in grams', '0,15');
     await app.pressControl('Save budgets');
 

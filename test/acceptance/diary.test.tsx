@@ -44,7 +44,9 @@ describe('acceptance checks', () => {
 
   test('3: 0.25 g of fructans against 0.3 g is amber at 83%', async () => {
     const food = buildCustomFood({ name: 'Flatbread', amountsG: { fructan: 0.1 } });
-    const app = await renderApp({ seed: (queries) => saveStoredFood(queries, { food, updatedAt: 0 }) });
+    const app = await renderApp({
+      seedDatabase: (queries) => saveStoredFood(queries, { food, updatedAt: 0 }),
+    });
     await reviewTypedMeal(app, '250 g flatbread');
     await app.pressControl('Save meal');
 
@@ -61,7 +63,7 @@ describe('acceptance checks', () => {
   });
 
   test('11: Delete all data returns to first run and keeps the built-in foods', async () => {
-    const app = await renderApp({ seed: seedLunch });
+    const app = await renderApp({ seedDatabase: seedLunch });
     await app.pressControl('Settings');
     await app.pressControl('Delete all data');
     await app.enterText(/DELETE/, 'DELETE');
@@ -76,7 +78,7 @@ describe('acceptance checks', () => {
   });
 
   test('12: changing the portion of a saved meal updates the bars', async () => {
-    const app = await renderApp({ seed: seedLunch });
+    const app = await renderApp({ seedDatabase: seedLunch });
     await editLunch(app);
     await app.enterText('Portion of Flatbread', '200');
     await app.pressControl('Save meal');
@@ -114,7 +116,7 @@ describe('days', () => {
 
   test('the calendar opens a day of an earlier year', async () => {
     const oldMeal = buildMeal(new Date(2025, 10, 3, 12), [buildItem(FLATBREAD)]);
-    const app = await renderApp({ seed: (queries) => saveMeal(queries, oldMeal) });
+    const app = await renderApp({ seedDatabase: (queries) => saveMeal(queries, oldMeal) });
     await app.pressControl('Choose a day');
     await app.pickDateTime(new Date(2025, 10, 3));
 
@@ -123,7 +125,7 @@ describe('days', () => {
   });
 
   test('moving a meal to yesterday updates the bars of both days', async () => {
-    const app = await renderApp({ seed: seedLunch });
+    const app = await renderApp({ seedDatabase: seedLunch });
     await editLunch(app);
     await app.enterText('Portion of Flatbread', '200');
     await app.pressControl(/^Time:/);
@@ -136,7 +138,7 @@ describe('days', () => {
   });
 
   test('a bar lists the foods that contribute to it', async () => {
-    const app = await renderApp({ seed: seedLunch });
+    const app = await renderApp({ seedDatabase: seedLunch });
     await app.pressControl(/^Fructans:/);
 
     expect(screen.getByText('Flatbread')).toBeOnTheScreen();
@@ -145,7 +147,7 @@ describe('days', () => {
 
 describe('recovery', () => {
   test('a diary that cannot be read offers a retry', async () => {
-    const app = await renderApp({ seed: seedLunch, conditions: { storageMode: 'unreadable' } });
+    const app = await renderApp({ seedDatabase: seedLunch, conditions: { storageMode: 'unreadable' } });
     expect(screen.getByText('Your diary could not be opened')).toBeOnTheScreen();
 
     await app.setConditions({ storageMode: 'working' });

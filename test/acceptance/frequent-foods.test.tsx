@@ -44,7 +44,7 @@ describe('actions from Today, one per line', () => {
   });
 
   test('two foods logged before take 2, at their learned amounts', async () => {
-    const app = await renderApp({ seed: seedYesterdayLunch });
+    const app = await renderApp({ seedDatabase: seedYesterdayLunch });
 
     await app.pressControl(/^Log Egg/);
     await app.pressControl(/^Log Cheddar/);
@@ -58,7 +58,7 @@ describe('actions from Today, one per line', () => {
   });
 
   test('repeating a meal takes 2', async () => {
-    const app = await renderApp({ seed: seedYesterdayLunch });
+    const app = await renderApp({ seedDatabase: seedYesterdayLunch });
 
     await app.pressControl('Log meal');
     await app.pressControl('Eat again: Egg, Cheddar');
@@ -86,7 +86,7 @@ describe('actions from Today, one per line', () => {
 
 describe('Your usual', () => {
   test('a tap after 30 minutes starts another meal', async () => {
-    const app = await renderApp({ seed: seedYesterdayLunch });
+    const app = await renderApp({ seedDatabase: seedYesterdayLunch });
     await app.pressControl(/^Log Egg/);
     await app.resumeAt(new Date(2027, 0, 8, 13, 1));
     await app.pressControl(/^Log Cheddar/);
@@ -95,7 +95,7 @@ describe('Your usual', () => {
   });
 
   test('Undo removes only the last tap', async () => {
-    const app = await renderApp({ seed: seedYesterdayLunch });
+    const app = await renderApp({ seedDatabase: seedYesterdayLunch });
     await app.pressControl(/^Log Egg/);
     await app.pressControl(/^Log Cheddar/);
     await app.pressControl('Undo');
@@ -104,7 +104,7 @@ describe('Your usual', () => {
   });
 
   test('repeated taps each log the same amount', async () => {
-    const app = await renderApp({ seed: seedYesterdayLunch });
+    const app = await renderApp({ seedDatabase: seedYesterdayLunch });
     for (let tapCount = 0; tapCount < 3; tapCount += 1) await app.pressControl(/^Log Egg/);
 
     expect(await listTodayPortions(app)).toEqual([Array(3).fill(['egg', 120])]);
@@ -112,7 +112,7 @@ describe('Your usual', () => {
   });
 
   test('chips keep their order after a tap', async () => {
-    const app = await renderApp({ seed: seedYesterdayLunch });
+    const app = await renderApp({ seedDatabase: seedYesterdayLunch });
     const listChips = () => screen.getAllByRole('button', { name: /^Log (Egg|Cheddar)/ });
     await app.pressControl(/^Log Cheddar/);
 
@@ -120,7 +120,7 @@ describe('Your usual', () => {
   });
 
   test('a long press adjusts the amount before logging', async () => {
-    const app = await renderApp({ seed: seedYesterdayLunch });
+    const app = await renderApp({ seedDatabase: seedYesterdayLunch });
     await app.longPressControl(/^Log Egg/);
     await app.enterText('Portion in grams', '60');
     await app.pressControl('Log it');
@@ -139,7 +139,7 @@ describe('Your usual', () => {
   });
 
   test('a meal saved under a name is logged in one tap', async () => {
-    const app = await renderApp({ seed: seedYesterdayLunch });
+    const app = await renderApp({ seedDatabase: seedYesterdayLunch });
     await app.pressControl(/^Thursday 7 January/);
     await app.pressControl(/^Lunch,/);
     await app.pressControl('Save under a name');
@@ -248,7 +248,10 @@ describe('My foods', () => {
   });
 
   test('changing a food does not change a meal that was logged with it', async () => {
-    const app = await renderApp({ seed: seedSauceLunch, initialUrl: `/my-foods/edit?id=${sauce.id}` });
+    const app = await renderApp({
+      seedDatabase: seedSauceLunch,
+      initialUrl: `/my-foods/edit?id=${sauce.id}`,
+    });
     await app.enterText('Fructans, in grams', '1');
     await app.pressControl('Save food');
     expect(await app.findControl(/^Fructans: 0.2 of/)).toBeOnTheScreen();
@@ -263,7 +266,10 @@ describe('My foods', () => {
   });
 
   test('deleting a food keeps the meals that were logged with it', async () => {
-    const app = await renderApp({ seed: seedSauceLunch, initialUrl: `/my-foods/edit?id=${sauce.id}` });
+    const app = await renderApp({
+      seedDatabase: seedSauceLunch,
+      initialUrl: `/my-foods/edit?id=${sauce.id}`,
+    });
     await app.pressControl('Delete');
     await app.answerAlert('Delete');
 

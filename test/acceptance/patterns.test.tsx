@@ -13,7 +13,7 @@ const RICE = buildFoodSnapshot({ name: 'Rice' });
 
 /** Logs `dayCount` days that end on Wednesday 6 January. Every third has onion and severity 6, the rest 1. */
 function renderDiary({ dayCount, hasHealth = false, ...options }) {
-  async function seed(queries) {
+  async function seedDatabase(queries) {
     for (let index = 0; index < dayCount; index += 1) {
       const hasOnion = index % 3 === 0;
       await saveMeal(
@@ -33,7 +33,7 @@ function renderDiary({ dayCount, hasHealth = false, ...options }) {
       createdAt: 0,
     });
   }
-  return renderApp({ initialUrl: '/patterns', phaseStartedAt: '2026-12-01', seed, ...options });
+  return renderApp({ initialUrl: '/patterns', phaseStartedAt: '2026-12-01', seedDatabase, ...options });
 }
 
 function queryOverlayChips() {

@@ -28,28 +28,28 @@ const BACKEND_RESPONSES = {
 /** Renders a populated diary with Health connected, and the real clients over a `fetch` that only records. */
 async function renderRecordingApp() {
   const requests = [];
-  async function fetch(url, { signal, ...init }) {
+  async function recordRequest(url, { signal, ...init }) {
     requests.push({ url, ...init });
     const body = BACKEND_RESPONSES[url.replace(BACKEND_URL, '')] ?? PRODUCT_RESPONSE;
     return createJsonResponse(200, body);
   }
   // Anything that bypasses the services is recorded too.
-  globalThis.fetch = fetch;
+  globalThis.fetch = recordRequest;
   globalThis.XMLHttpRequest = globalThis.WebSocket = jest.fn(() =>
     requests.push({ url: 'not through fetch' }),
   );
 
   const { recognizer, mealTextParser, recipeImporter, usdaLookup } = createBackendClients({
     baseUrl: BACKEND_URL,
-    fetch,
+    fetch: recordRequest,
   });
   const productLookup = createProductLookup({
-    fetch,
+    fetch: recordRequest,
     usdaLookup,
     getFoodIndex: getBuiltinFoodIndex,
     userAgent: 'Sixleaf/1',
   });
-  async function seed(queries) {
+  async function seedDatabase(queries) {
     await writeSampleRows(queries);
     await deleteMealDraft(queries);
     await updateSettings(queries, {
@@ -59,7 +59,7 @@ async function renderRecordingApp() {
     });
   }
   const services = { recognizer, mealTextParser, recipeImporter, productLookup };
-  const app = await renderApp({ now: new Date(2026, 5, 16, 20), phase: null, seed, services });
+  const app = await renderApp({ now: new Date(2026, 5, 16, 20), phase: null, seedDatabase, services });
   return { app, requests };
 }
 

@@ -14,8 +14,8 @@ describe('personalisation', () => {
     saveToleranceNote(queries, { id: 'note', subgroup: null, text: 'First', createdAt: 0 });
 
   test('a budget stays as it is without confirmation', async () => {
-    const seed = (queries) => seedChallenge(queries, { doseDates, outcome: 'tolerated' });
-    const app = await renderProtocol({ phase: 'personalisation', seed });
+    const seedDatabase = (queries) => seedChallenge(queries, { doseDates, outcome: 'tolerated' });
+    const app = await renderProtocol({ phase: 'personalisation', seedDatabase });
     await app.pressControl('Raise budget for lactose');
     await app.answerAlert('Cancel');
 
@@ -26,15 +26,16 @@ describe('personalisation', () => {
     ['garlic', 1],
     ['bread-white', 0],
   ])('the amount sheet of %s shows a garlic result %d times', async (foodId, expectedCount) => {
-    const seed = (queries) => seedChallenge(queries, { target: GARLIC, doseDates, outcome: 'tolerated' });
-    const app = await renderProtocol({ initialUrl: `/food/${foodId}`, seed });
+    const seedDatabase = (queries) =>
+      seedChallenge(queries, { target: GARLIC, doseDates, outcome: 'tolerated' });
+    const app = await renderProtocol({ initialUrl: `/food/${foodId}`, seedDatabase });
     await app.findControl('Add to meal');
 
     expect(screen.queryAllByText(/You tolerated up to 3 g garlic/)).toHaveLength(expectedCount);
   });
 
   test('a note can be edited', async () => {
-    const app = await renderProtocol({ seed: seedNote });
+    const app = await renderProtocol({ seedDatabase: seedNote });
     await app.pressControl(/^First/);
     await app.enterText('Note', 'Second');
     await app.pressControl('GOS', 'radio');
@@ -44,7 +45,7 @@ describe('personalisation', () => {
   });
 
   test('a deleted note comes back with Undo', async () => {
-    const app = await renderProtocol({ seed: seedNote });
+    const app = await renderProtocol({ seedDatabase: seedNote });
     await app.pressControl(/^First/);
     await app.pressControl('Delete note');
     expect(screen.queryByText('First')).toBeNull();
@@ -55,11 +56,11 @@ describe('personalisation', () => {
 });
 
 test('a dose meal without its test food is not shown as tolerated', async () => {
-  async function seed(queries) {
+  async function seedDatabase(queries) {
     await seedChallenge(queries);
     await saveMeal(queries, buildMeal(getJanuaryDate(2), [buildItem(null)], { challengeDayId: 'seeded-1' }));
   }
-  await renderProtocol({ seed });
+  await renderProtocol({ seedDatabase });
 
   expect(await screen.findByText('Not counted')).toBeOnTheScreen();
   expect(screen.queryByText('Tolerated')).toBeNull();
@@ -74,7 +75,7 @@ describe('reminders', () => {
     const app = await renderProtocol({
       initialUrl: '/settings',
       now: getJanuaryDate(8, 7),
-      seed: seedChallenge,
+      seedDatabase: seedChallenge,
     });
     await app.toggleSwitch('Challenge dose');
     await app.pressControl('Protocol');

@@ -40,7 +40,7 @@ describe('acceptance checks', () => {
   });
 
   test('a second challenge is blocked with an explanation', async () => {
-    const app = await renderProtocol({ seed: seedChallenge });
+    const app = await renderProtocol({ seedDatabase: seedChallenge });
     await app.pressControl('New challenge');
 
     expect(await app.findControl('Start now')).toBeDisabled();
@@ -112,13 +112,13 @@ describe('phases', () => {
   });
 
   test('the week 6 review advises the clinician when symptoms have not eased', async () => {
-    async function seed(queries) {
+    async function seedDatabase(queries) {
       for (const day of [1, 2, 3]) {
         await saveSymptom(queries, buildSymptom(new Date(2026, 11, day, 12), 5));
         await saveSymptom(queries, buildSymptom(getJanuaryDate(day + 4), 5));
       }
     }
-    await renderApp({ initialUrl: '/protocol', phaseStartedAt: '2026-12-01', seed });
+    await renderApp({ initialUrl: '/protocol', phaseStartedAt: '2026-12-01', seedDatabase });
 
     expect(await screen.findByText(/See your clinician before going on/)).toBeOnTheScreen();
   });
@@ -127,7 +127,7 @@ describe('phases', () => {
     ['Stop and change phase', 'stopped'],
     ['Cancel', 'active'],
   ])('answering "%s" to a phase change leaves the challenge %s', async (answer, status) => {
-    const app = await renderProtocol({ seed: seedChallenge });
+    const app = await renderProtocol({ seedDatabase: seedChallenge });
     await changePhase(app, 'Elimination');
     await app.answerAlert(answer);
 
@@ -180,15 +180,15 @@ describe('challenges', () => {
   });
 
   test('recent symptoms give advice and do not block the start', async () => {
-    const seed = (queries) => saveSymptom(queries, buildSymptom(getJanuaryDate(8, 9), 6));
-    const app = await renderProtocol({ initialUrl: '/challenge/new', seed });
+    const seedDatabase = (queries) => saveSymptom(queries, buildSymptom(getJanuaryDate(8, 9), 6));
+    const app = await renderProtocol({ initialUrl: '/challenge/new', seedDatabase });
 
     expect(await app.findControl('Start now')).toBeEnabled();
     expect(screen.getByText('It may help to wait')).toBeOnTheScreen();
   });
 
   test('a dose gives no warning haptic', async () => {
-    const app = await renderProtocol({ seed: seedChallenge });
+    const app = await renderProtocol({ seedDatabase: seedChallenge });
     await logDose(app);
 
     expect(app.services.haptics.playFeedback.mock.calls).toEqual([['success']]);
@@ -196,7 +196,7 @@ describe('challenges', () => {
 
   test('a pending day becomes tolerated when 24 hours have passed', async () => {
     const app = await renderProtocol({
-      seed: (queries) => seedChallenge(queries, { doseDates: [getJanuaryDate(8, 9)] }),
+      seedDatabase: (queries) => seedChallenge(queries, { doseDates: [getJanuaryDate(8, 9)] }),
     });
     expect(await app.findControl(/^Day 1.*Pending$/)).toBeOnTheScreen();
     await app.resumeAt(getJanuaryDate(9, 10));
@@ -207,7 +207,7 @@ describe('challenges', () => {
 
   test('a symptom added to a finished day counts for that day', async () => {
     const app = await renderProtocol({
-      seed: (queries) => seedChallenge(queries, { doseDates: [getJanuaryDate(5)] }),
+      seedDatabase: (queries) => seedChallenge(queries, { doseDates: [getJanuaryDate(5)] }),
     });
     await app.pressControl('Add one symptom to day 1');
     await saveBloating(app, 7);
@@ -216,11 +216,11 @@ describe('challenges', () => {
   });
 
   test('editing the portion and day of a dose updates its result', async () => {
-    async function seed(queries) {
+    async function seedDatabase(queries) {
       await seedChallenge(queries, { doseDates: [getJanuaryDate(8, 9)] });
       await saveSymptom(queries, buildSymptom(getJanuaryDate(8, 11), 5));
     }
-    const app = await renderProtocol({ seed });
+    const app = await renderProtocol({ seedDatabase });
     await app.pressControl(/^Day 1.*Symptoms$/);
     await app.pressControl(/^Edit/);
     await app.enterText(/^Portion of/, '200');
@@ -234,7 +234,7 @@ describe('challenges', () => {
 
   test('stopping after a dose asks for the outcome', async () => {
     const app = await renderProtocol({
-      seed: (queries) => seedChallenge(queries, { doseDates: [getJanuaryDate(5)] }),
+      seedDatabase: (queries) => seedChallenge(queries, { doseDates: [getJanuaryDate(5)] }),
     });
     await app.pressControl('Stop challenge');
     await app.answerAlert('Stop challenge');
@@ -245,8 +245,8 @@ describe('challenges', () => {
   });
 
   test('repeating a challenge keeps the first', async () => {
-    const seed = (queries) => seedChallenge(queries, { outcome: 'not_tolerated' });
-    const app = await renderProtocol({ initialUrl: '/challenge/seeded', seed });
+    const seedDatabase = (queries) => seedChallenge(queries, { outcome: 'not_tolerated' });
+    const app = await renderProtocol({ initialUrl: '/challenge/seeded', seedDatabase });
     await app.pressControl('Repeat');
     await app.pressControl('Start now');
 
@@ -255,7 +255,7 @@ describe('challenges', () => {
 
   test('deleting a challenge keeps its meal', async () => {
     const app = await renderProtocol({
-      seed: (queries) => seedChallenge(queries, { doseDates: [getJanuaryDate(5)] }),
+      seedDatabase: (queries) => seedChallenge(queries, { doseDates: [getJanuaryDate(5)] }),
     });
     await app.pressControl('Details');
     await app.pressControl('Delete challenge');

@@ -50,7 +50,7 @@ async function flushUpdates() {
  * Renders the real routes over real SQLite and the fakes.
  *
  * - `phase`: the phase chosen at first run, or null for a fresh install.
- * - `seed(queries)`: writes rows before the app starts.
+ * - `seedDatabase(queries)`: writes rows before the app starts.
  * - `conditions`: the initial state of the fake controls.
  * - `services`: replaces individual services.
  */
@@ -59,7 +59,7 @@ export async function renderApp({
   now = DEFAULT_NOW,
   phase = 'elimination',
   phaseStartedAt = toCalendarDate(now),
-  seed = async (_queries) => undefined,
+  seedDatabase = async (_queries) => undefined,
   conditions = {},
   services: serviceOverrides = {},
 } = {}) {
@@ -74,7 +74,7 @@ export async function renderApp({
       await updateSettings(queries, { disclaimerAcceptedAt: now.getTime() });
       await startPhase(queries, { id: 'first-phase', kind: phase, startedAt: phaseStartedAt });
     }
-    await seed(queries);
+    await seedDatabase(queries);
   });
   controls.setState(conditions);
 
