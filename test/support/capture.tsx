@@ -7,8 +7,8 @@ export const RECIPE_URL = 'https://recipes.example/pasta';
 
 /** Opens the Log tab with the photo upload notice already accepted. */
 export function renderLogTab(options = {}) {
-  const seed = (queries) => updateSettings(queries, { photoUploadAcceptedAt: 1 });
-  return renderApp({ initialUrl: '/log', seed, ...options });
+  const seedDatabase = (queries) => updateSettings(queries, { photoUploadAcceptedAt: 1 });
+  return renderApp({ initialUrl: '/log', seedDatabase, ...options });
 }
 
 /** From the Log tab, performs each method up to its request. */
