@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { IconButton, radius, spacing } from '../../design-system';
+import { radius, spacing } from '../../design-system';
 import { DevPanel, type DevPanelProps } from './DevPanel';
 
 const PHONE_SIZE = { width: 390, height: 844 };
@@ -26,20 +26,15 @@ export function BrowserPanelLayout({ children, ...panelProps }: PanelLayoutProps
   );
 }
 
-/** On a phone the panel opens from a button at the edge of the screen. */
+/** On a phone the panel opens from a bar above the app. */
 export function PhonePanelLayout({ children, ...panelProps }: PanelLayoutProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
+    <SafeAreaProvider>
+      <SafeAreaView edges={['top']} style={styles.bar}>
+        <Button title="Development panel" onPress={() => setIsOpen(true)} />
+      </SafeAreaView>
       {children}
-      <View style={styles.panelButton}>
-        <IconButton
-          icon="tune-variant"
-          label="Development panel"
-          background="card"
-          onPress={() => setIsOpen(true)}
-        />
-      </View>
       <Modal visible={isOpen} presentationStyle="pageSheet" onRequestClose={() => setIsOpen(false)}>
         <SafeAreaProvider>
           <SafeAreaView style={styles.fill}>
@@ -47,7 +42,7 @@ export function PhonePanelLayout({ children, ...panelProps }: PanelLayoutProps):
           </SafeAreaView>
         </SafeAreaProvider>
       </Modal>
-    </>
+    </SafeAreaProvider>
   );
 }
 
@@ -62,6 +57,6 @@ const styles = StyleSheet.create({
     backgroundColor: '#8C887C',
   },
   frame: { ...PHONE_SIZE, maxHeight: '100%', borderRadius: radius.sheet, overflow: 'hidden' },
-  panelButton: { position: 'absolute', top: '50%', left: -spacing.md, opacity: 0.6 },
+  bar: { backgroundColor: '#D9D5C9' },
   panelFrame: { width: 320, height: 'auto' },
 });
