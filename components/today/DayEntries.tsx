@@ -9,6 +9,7 @@ import {
   type BadgeProps,
   type IconName,
 } from '../../design-system';
+import { preventLineBreaks } from '../../domain/format';
 import { labelMeal } from '../../domain/meals/label';
 import type { Meal } from '../../domain/meals/meal';
 import { getMealEmoji, getMealTypeLabel, summarizeItems } from '../../domain/meals/summary';
@@ -57,7 +58,7 @@ function SymptomRow({ symptom, nearbyMeals }: { symptom: Symptom; nearbyMeals: M
   const details = [
     formatTime(symptom.occurredAt),
     symptom.type !== 'none' && describeTimeSinceMeal(symptom, nearbyMeals),
-    symptom.stoolForm && `stool ${symptom.stoolForm}`,
+    symptom.stoolForm && preventLineBreaks(`stool form ${symptom.stoolForm}`),
   ];
   const title = SYMPTOM_LABELS[symptom.type];
   const subtitle = details.filter(Boolean).join(' · ');

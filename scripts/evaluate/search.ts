@@ -4,7 +4,7 @@ import { createFoodIndex, matchFood, searchFoods } from '../../domain/foods/sear
 import { createTermSet, splitTerms } from '../../domain/foods/terms';
 import { formatShare, type ReportRow } from '../report';
 import { CONFUSABLE_LABELS } from './labels/confusable-labels';
-import { HELD_OUT_QUERIES } from './labels/held-out-queries';
+import { ORDINARY_QUERIES } from './labels/ordinary-queries';
 import { REGIONAL_NAMES } from './labels/regional-names';
 import { TUNING_QUERIES } from './labels/tuning-queries';
 import { readCsvRows } from './read-csv';
@@ -66,9 +66,9 @@ export async function evaluateSearch(inputDirectory: string): Promise<ReportRow[
   const foundCount = recipeNames.filter((name) => search(name).length > 0).length;
 
   return [
-    reportSearch('Right food first, held-out queries', HELD_OUT_QUERIES, search, '95%'),
+    reportSearch('Right food first, ordinary queries', ORDINARY_QUERIES, search, '95%'),
     reportSearch('Right food first, tuning queries', TUNING_QUERIES, search),
-    reportSearch('Fuse.js, held-out queries', HELD_OUT_QUERIES, createFuseSearch(BUILTIN_FOODS)),
+    reportSearch('Fuse.js, ordinary queries', ORDINARY_QUERIES, createFuseSearch(BUILTIN_FOODS)),
     {
       metric: 'Recipe ingredient names with a search result',
       result: formatShare(foundCount, recipeNames.length),

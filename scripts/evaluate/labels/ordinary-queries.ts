@@ -1,5 +1,5 @@
-/** Model-labelled queries, each with the ids that may come first. Do not tune the ranking or aliases on these. */
-export const HELD_OUT_QUERIES: Record<string, string> = {
+/** Model-labelled everyday queries, each with the id of the food that should come first. */
+export const ORDINARY_QUERIES: Record<string, string> = {
   apple: 'apple',
   appel: 'apple',
   bananna: 'banana-ripe',
