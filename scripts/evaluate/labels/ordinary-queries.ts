@@ -1,4 +1,4 @@
-/** Model-labelled everyday queries, each with the id of the food that should come first. */
+/** Model-labelled everyday queries, each with the ids that may come first. */
 export const ORDINARY_QUERIES: Record<string, string> = {
   apple: 'apple',
   appel: 'apple',
